@@ -1,0 +1,9 @@
+"""Input limits that apply on every plan. The app's bundled copy is generated from this module."""
+
+MAX_CONTEXT_LENGTH = 300
+MAX_PRESET_NAME_LENGTH = 60
+MAX_GLOSSARY_TERM_LENGTH = 100
+MAX_GLOSSARY_TERM_COUNT = 2_000
+MAX_SYNC_PUSH_CHANGE_COUNT = 200
+MAX_SYNC_PUSH_BYTES = 8 * 1024 * 1024
+MAX_CRASH_STACK_LENGTH = 8_000
