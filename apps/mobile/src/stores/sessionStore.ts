@@ -1,0 +1,159 @@
+import { create } from 'zustand';
+
+import type { Credentials } from '../api/client';
+import type { ApiError } from '../api/errors';
+import type { Account, SignInResult } from '../api/types';
+import { getDatabase } from '../database/connection';
+import { eraseAllData, eraseOwnerData } from '../database/ownerRepository';
+import { GUEST_OWNER_ID, RECORD_KINDS } from '../database/records';
+import { getServices } from '../services/registry';
+import { createEmitter } from '../utils/emitter';
+import { createId } from '../utils/ids';
+import { reloadStores } from './recordEvents';
+
+export const SESSION_KEY = 'tutti.session';
+const INSTALL_ID_KEY = 'tutti.installId';
+
+export type SignOutReason = 'expired' | 'account_deleted';
+
+/** A null `sessionToken` marks an expired session. */
+interface StoredSession {
+  sessionToken: string | null;
+  user: Account;
+}
+
+interface SessionState extends Credentials {
+  user: Account | null;
+  /** The account whose token the server refused. Its records stay until it signs out. */
+  expiredUser: Account | null;
+  /** Set when the server, not the user, ended the session. */
+  signOutReason: SignOutReason | null;
+  startSession: (result: SignInResult) => Promise<void>;
+  /** Signs out on this device and removes the account's records from it. */
+  endSession: () => Promise<void>;
+  /** Signs out and erases every record on the device. */
+  eraseDevice: () => Promise<void>;
+  /** Erases every record on the device and keeps a valid session. */
+  eraseLocalData: () => Promise<void>;
+  /** Ignores an account other than the signed-in one, such as a response after sign-out. */
+  setUser: (user: Account) => void;
+  clearSignOutReason: () => void;
+}
+
+const userDataCleared = createEmitter();
+
+/** Tells a store to drop what it holds of the user: on sign-out, deletion or an account switch. */
+export const onUserDataCleared = userDataCleared.subscribe;
+
+function applySession(session: StoredSession | null): void {
+  const { sessionToken = null, user = null } = session ?? {};
+  useSessionStore.setState({
+    sessionToken,
+    user: sessionToken === null ? null : user,
+    expiredUser: sessionToken === null ? user : null,
+  });
+}
+
+function persistSession(): Promise<void> {
+  const { secureStorage } = getServices();
+  const state = useSessionStore.getState();
+  const user = state.user ?? state.expiredUser;
+  if (!user) return secureStorage.deleteItem(SESSION_KEY);
+  const session: StoredSession = { sessionToken: state.sessionToken, user };
+  return secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+/** The stored session goes last: if the app is killed first, the next 401 resumes the work. */
+async function clearUserData(eraseRecords: () => Promise<void>): Promise<void> {
+  userDataCleared.emit();
+  await eraseRecords();
+  await persistSession();
+  await reloadStores(RECORD_KINDS);
+}
+
+export const useSessionStore = create<SessionState>()((set, get) => ({
+  sessionToken: null,
+  installId: '',
+  user: null,
+  expiredUser: null,
+  signOutReason: null,
+
+  async startSession(result) {
+    const isAccountSwitch = ![GUEST_OWNER_ID, result.user.id].includes(getOwnerId());
+    applySession(result);
+    set({ signOutReason: null });
+    if (isAccountSwitch) userDataCleared.emit();
+    await reloadStores(RECORD_KINDS);
+    await persistSession();
+  },
+
+  async endSession() {
+    const ownerId = getOwnerId();
+    if (ownerId === GUEST_OWNER_ID) return;
+    applySession(null);
+    set({ signOutReason: null });
+    await clearUserData(() => eraseOwnerData(getDatabase(), ownerId));
+  },
+
+  async eraseDevice() {
+    applySession(null);
+    await get().eraseLocalData();
+  },
+
+  async eraseLocalData() {
+    set({ expiredUser: null });
+    await clearUserData(() => eraseAllData(getDatabase()));
+  },
+
+  setUser(user) {
+    if (user.id !== get().user?.id) return;
+    set({ user });
+    void persistSession();
+  },
+
+  clearSignOutReason: () => set({ signOutReason: null }),
+}));
+
+/** Returns the owner whose records are shown beside the guest's. */
+export function getOwnerId(): string {
+  const { user, expiredUser } = useSessionStore.getState();
+  return (user ?? expiredUser)?.id ?? GUEST_OWNER_ID;
+}
+
+export function getCredentials(): Credentials {
+  const { sessionToken, installId } = useSessionStore.getState();
+  return { sessionToken, installId };
+}
+
+/** Calls `listener` synchronously when a session starts, ends or is replaced. */
+export function onSessionChange(listener: () => void): () => void {
+  return useSessionStore.subscribe((state, previous) => {
+    if (state.sessionToken !== previous.sessionToken) listener();
+  });
+}
+
+export async function restoreSession(): Promise<void> {
+  const { secureStorage } = getServices();
+  const [storedInstallId, storedSession] = await Promise.all([
+    secureStorage.getItem(INSTALL_ID_KEY),
+    secureStorage.getItem(SESSION_KEY),
+  ]);
+  const installId = storedInstallId ?? createId();
+  if (!storedInstallId) await secureStorage.setItem(INSTALL_ID_KEY, installId);
+  useSessionStore.setState({ installId, signOutReason: null });
+  applySession(storedSession ? (JSON.parse(storedSession) as StoredSession) : null);
+}
+
+/** Only `account_deleted` erases the device. Any other 401 keeps the records and their edits. */
+export async function handleSessionRejection(error: ApiError): Promise<void> {
+  const { user, eraseDevice } = useSessionStore.getState();
+  if (!user) return;
+  if (error.code === 'account_deleted') {
+    useSessionStore.setState({ signOutReason: 'account_deleted' });
+    await eraseDevice();
+  } else {
+    applySession({ sessionToken: null, user });
+    useSessionStore.setState({ signOutReason: 'expired' });
+    await persistSession();
+  }
+}
