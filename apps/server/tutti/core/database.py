@@ -1,0 +1,54 @@
+import asyncio
+from collections.abc import Callable, Iterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from typing import TypeVar, TypeVarTuple
+
+from sqlalchemy import exc
+from sqlmodel import Session, create_engine
+
+from tutti.core.settings import DatabaseSettings
+
+Arguments = TypeVarTuple("Arguments")
+Result = TypeVar("Result")
+
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+
+
+class Database:
+    """A fixed connection pool, with one thread per connection because PyMySQL blocks."""
+
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_engine(
+            settings.database_url.get_secret_value(),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            pool_pre_ping=True,
+            # Exceptions would otherwise quote users' text.
+            hide_parameters=True,
+            # REPEATABLE READ takes gap locks, which deadlock concurrent first inserts.
+            isolation_level="READ COMMITTED",
+            connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+        )
+        self._executor = ThreadPoolExecutor(settings.database_pool_size, "database")
+
+    @contextmanager
+    def begin_transaction(self) -> Iterator[Session]:
+        """Commit on success and roll back on an exception. Loaded rows stay readable afterwards."""
+        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+            yield session
+
+    async def run_transaction(
+        self, function: Callable[[Session, *Arguments], Result], *arguments: *Arguments
+    ) -> Result:
+        """Call `function(session, *arguments)` in one transaction, off the event loop."""
+
+        def call_function() -> Result:
+            with self.begin_transaction() as session:
+                return function(session, *arguments)
+
+        return await asyncio.get_running_loop().run_in_executor(self._executor, call_function)
+
+    def close(self) -> None:
+        self._executor.shutdown()
+        self.engine.dispose()
