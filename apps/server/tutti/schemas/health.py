@@ -1,0 +1,7 @@
+from typing import Literal
+
+from tutti.schemas.base import ApiModel
+
+
+class Health(ApiModel):
+    status: Literal["ok"] = "ok"
