@@ -1,0 +1,33 @@
+import { isRightToLeft } from '../utils/languages';
+import { AppText, type AppTextProps } from './AppText';
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const LINE_START_WITHOUT_RTL_LETTER = /^(?=[^\u0590-\u08FF\n])/gm;
+
+interface LanguageTextProps extends AppTextProps {
+  languageCode: string;
+  children: string;
+}
+
+export function getDirectionStyle(languageCode: string) {
+  return isRightToLeft(languageCode)
+    ? ({ writingDirection: 'rtl', textAlign: 'right' } as const)
+    : ({ writingDirection: 'ltr', textAlign: 'left' } as const);
+}
+
+/** Text whose direction and screen-reader voice follow `languageCode`. */
+export function LanguageText({ languageCode, children, style, ...textProps }: LanguageTextProps) {
+  // Android ignores writingDirection and uses each paragraph's first strong character.
+  const text = isRightToLeft(languageCode)
+    ? children.replace(LINE_START_WITHOUT_RTL_LETTER, RIGHT_TO_LEFT_MARK)
+    : children;
+  return (
+    <AppText
+      accessibilityLanguage={languageCode}
+      style={[getDirectionStyle(languageCode), style]}
+      {...textProps}
+    >
+      {text}
+    </AppText>
+  );
+}

@@ -1,0 +1,21 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { useNetworkStore } from '../stores/networkStore';
+import { Banner } from './Banner';
+
+/** Renders nothing while the server is reachable. */
+export function OfflineBanner({
+  message = 'Offline — connect to translate',
+}: {
+  message?: string;
+}) {
+  const { isOffline, isConnected, checkConnection } = useNetworkStore();
+  if (!isOffline) return null;
+  return (
+    <Banner
+      icon={WifiOff}
+      message={message}
+      action={isConnected ? { label: 'Reconnect', onPress: checkConnection } : undefined}
+    />
+  );
+}

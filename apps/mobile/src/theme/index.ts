@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './languageHues';
+export * from './scales';
+export * from './useTheme';
