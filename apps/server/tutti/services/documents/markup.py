@@ -58,6 +58,10 @@ def strip_markup(markup: str) -> str:
     return unescape(_TAG_PATTERN.sub("", markup))
 
 
+def contains_letter(text: str) -> bool:
+    return any(map(str.isalpha, text))
+
+
 def _serialize_token(token: Token) -> str:
     match token:
         case str():
