@@ -44,7 +44,7 @@ def build_openapi_document() -> dict[str, Any]:
 
 def build_catalog_module() -> str:
     language_rows = "".join(f"  {format_json(row, None)},\n" for row in describe_languages())
-    plan_limits = {plan: PlanLimits.model_validate(limits) for plan, limits in PLAN_LIMITS.items()}
+    plans = {plan: PlanLimits.model_validate(limits) for plan, limits in PLAN_LIMITS.items()}
     limit_values = {
         to_camel(name.lower()): value
         for name, value in vars(input_limits).items()
@@ -59,7 +59,7 @@ type Schemas = components['schemas'];
 export const languages: readonly Schemas['LanguageInfo'][] = [
 {language_rows}];
 
-export const planLimits: Record<Schemas['Plan'], Schemas['PlanLimits']> = {format_json(plan_limits)};
+export const planLimits: Record<Schemas['Plan'], Schemas['PlanLimits']> = {format_json(plans)};
 
 export const inputLimits = {format_json(limit_values)} as const;
 """

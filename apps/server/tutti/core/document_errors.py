@@ -13,6 +13,7 @@ class DocumentErrorCode(StrEnum):
     PAGE_LIMIT = "page_limit"
     CHARACTER_LIMIT = "character_limit"
     COMPLEXITY_LIMIT = "complexity_limit"
+    EMBEDDED_CONTENT = "embedded_content"
     VERTICAL_TEXT = "vertical_text"
     MISSING_FONT = "missing_font"
     UNSUPPORTED_LANGUAGE = "unsupported_language"

@@ -17,7 +17,7 @@ def get_or_create_user(session: Session, email: str) -> User:
 
 
 def lock_user(session: Session, user_id: str) -> User:
-    """Lock the user's row. A transaction does so before it writes child rows, or it can deadlock."""
+    """Lock the user's row. Writing child rows before taking this lock can deadlock."""
     user = session.get(User, user_id, with_for_update=True)
     if user is None:
         raise AccountDeletedError

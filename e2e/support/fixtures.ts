@@ -1,0 +1,45 @@
+import path from 'node:path';
+
+import { test as baseTest, request } from '@playwright/test';
+
+import { Api } from './api';
+import { startStack, type Stack } from './stack';
+import { Stub } from './stub';
+
+export { expect } from '@playwright/test';
+
+/** Each Playwright worker has its own stack, so a test can switch engines without affecting others. */
+export const test = baseTest.extend<{ stub: Stub; api: Api }, { stack: Stack }>({
+  stack: [
+    async ({}, provide, { project, workerIndex }) => {
+      const stack = await startStack(path.join(project.outputDir, `stack-${workerIndex}.log`));
+      await provide(stack);
+      await stack.stopProcesses();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  stub: [
+    async ({ stack }, provide) => {
+      const context = await request.newContext({ baseURL: stack.stubUrl, failOnStatusCode: true });
+      const stub = new Stub(context);
+      await stub.resetState();
+      await provide(stub);
+      await context.dispose();
+    },
+    { auto: true },
+  ],
+
+  api: async ({ stack, stub }, provide) => {
+    const context = await request.newContext({ baseURL: stack.apiUrl, failOnStatusCode: true });
+    await provide(new Api(context, stub));
+    await context.dispose();
+  },
+
+  baseURL: ({ stack }, provide) => provide(stack.previewUrl),
+
+  storageState: ({ stack }, provide) => {
+    const localStorage = [{ name: 'tutti.dev.apiUrl', value: stack.apiUrl }];
+    return provide({ cookies: [], origins: [{ origin: stack.previewUrl, localStorage }] });
+  },
+});
