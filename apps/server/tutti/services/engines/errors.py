@@ -9,6 +9,15 @@ _TRANSIENT_CATEGORIES = frozenset(
     }
 )
 
+_STATUS_CATEGORIES = {
+    401: EngineErrorCategory.AUTHENTICATION_FAILED,
+    402: EngineErrorCategory.QUOTA_EXHAUSTED,
+    403: EngineErrorCategory.AUTHENTICATION_FAILED,
+    408: EngineErrorCategory.UNAVAILABLE,
+    413: EngineErrorCategory.INPUT_TOO_LARGE,
+    429: EngineErrorCategory.RATE_LIMITED,
+}
+
 
 class EngineError(Exception):
     """A failed engine call. It holds no vendor message, which could quote user text or a key."""
@@ -24,3 +33,10 @@ class EngineError(Exception):
     def is_retryable(self) -> bool:
         """Whether the same request can succeed later."""
         return self.category in _TRANSIENT_CATEGORIES
+
+
+def classify_status(status: int) -> EngineErrorCategory:
+    """Return the category of an HTTP error whose body does not identify the cause."""
+    if status >= 500:
+        return EngineErrorCategory.UNAVAILABLE
+    return _STATUS_CATEGORIES.get(status, EngineErrorCategory.INVALID_REQUEST)
