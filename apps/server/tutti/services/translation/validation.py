@@ -1,0 +1,204 @@
+"""Rejects AI outputs with a gross fault, by comparing them with the source and other candidates.
+
+The checks measure form, not meaning, and hold no words of any language. Without candidates they
+are more lenient, because there is less evidence and no other text to fall back to.
+"""
+
+import re
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from statistics import median
+
+from rapidfuzz.distance import Levenshtein
+
+from tutti.core.languages import Language
+from tutti.services.translation.text_profile import TextProfile
+
+
+class OutputFault(StrEnum):
+    EMPTY = "empty"
+    MARKDOWN = "markdown"
+    LINE_COUNT = "line_count"
+    LOST_TOKEN = "lost_token"
+    REPETITION = "repetition"
+    TOO_LONG = "too_long"
+    TOO_SHORT = "too_short"
+    UNTRANSLATED = "untranslated"
+    WRONG_SCRIPT = "wrong_script"
+    UNRELATED = "unrelated"
+
+
+@dataclass(frozen=True, slots=True)
+class _LengthBounds:
+    min_ratio: float
+    max_ratio: float
+    margin: int
+
+
+_BOUNDS_AGAINST_CANDIDATES = _LengthBounds(min_ratio=0.62, max_ratio=1.6, margin=25)
+_BOUNDS_AGAINST_SOURCE = _LengthBounds(min_ratio=0.45, max_ratio=2.2, margin=40)
+
+_MARKDOWN_PATTERNS = (re.compile("```"), re.compile(r"\*\*[^*\n]+\*\*"), re.compile(r"\A#{1,6} "))
+_MIN_REPETITION_LENGTH = 60
+_MIN_DENSITY_RATIO = 0.4
+_MIN_COPY_SIMILARITY = 0.9
+# With fewer lowercase words, a text may be a name or a term that stays as it is.
+_MIN_PROSE_WORD_COUNT = 4
+_MAX_SCRIPT_SHARE_DEFICIT = 0.35
+_MIN_SCRIPT_SHARE = 0.3
+_MIN_UNRELATED_LENGTH = 35
+_MIN_UNRELATED_LENGTH_RATIO = 1.2
+_MIN_NGRAM_OVERLAP = 0.1
+
+
+class OutputValidator:
+    """Validates the outputs of one source text, and measures each distinct text once."""
+
+    def __init__(self, source_text: str) -> None:
+        self._source = TextProfile(source_text)
+        self._profiles: dict[str, TextProfile] = {}
+
+    def find_fault(
+        self,
+        output_text: str,
+        target: Language,
+        candidates: Sequence[str] = (),
+        glossary: Mapping[str, str] | None = None,
+        allows_copy: bool = False,
+    ) -> OutputFault | None:
+        """Return the first fault of `output_text`. `candidates` are trusted translations."""
+        if not output_text.strip():
+            return OutputFault.EMPTY
+        if output_text in candidates:
+            return None
+        output = self._get_profile(output_text)
+        profiles = [self._get_profile(candidate) for candidate in candidates]
+        comparison = _Comparison(self._source, output, profiles, target, allows_copy)
+        if fault := comparison.find_structure_fault():
+            return fault
+        fault = comparison.find_wording_fault()
+        if fault and glossary and any(required in output_text for required in glossary.values()):
+            # The candidates ignore the glossary, so judge only the text around its terms.
+            source = TextProfile(_remove_terms(self._source.text, glossary.keys()))
+            output = TextProfile(_remove_terms(output_text, glossary.values()))
+            return _Comparison(source, output, [], target, allows_copy).find_wording_fault()
+        return fault
+
+    def _get_profile(self, text: str) -> TextProfile:
+        return self._profiles.setdefault(text, TextProfile(text))
+
+
+def find_segment_fault(
+    source_text: str, output_text: str, target: Language, glossary: Mapping[str, str] | None = None
+) -> OutputFault | None:
+    """Validate the plain text of a document segment, which may rightly be unchanged."""
+    validator = OutputValidator(source_text)
+    return validator.find_fault(output_text, target, glossary=glossary, allows_copy=True)
+
+
+@dataclass(frozen=True, slots=True)
+class _Comparison:
+    source: TextProfile
+    output: TextProfile
+    candidates: Sequence[TextProfile]
+    target: Language
+    allows_copy: bool
+
+    def find_structure_fault(self) -> OutputFault | None:
+        if self._has_added_markdown():
+            return OutputFault.MARKDOWN
+        if self._has_wrong_line_count():
+            return OutputFault.LINE_COUNT
+        if any(token not in self.output.text for token in self.source.protected_tokens):
+            return OutputFault.LOST_TOKEN
+        return None
+
+    def find_wording_fault(self) -> OutputFault | None:
+        if _is_copy(self.output, self.source):
+            return OutputFault.UNTRANSLATED if self._needs_translation() else None
+        if self._has_repetition():
+            return OutputFault.REPETITION
+        if fault := self._find_length_fault():
+            return fault
+        if self._has_wrong_script():
+            return OutputFault.WRONG_SCRIPT
+        return OutputFault.UNRELATED if self._is_unrelated() else None
+
+    def _has_added_markdown(self) -> bool:
+        return any(
+            pattern.search(self.output.text) and not pattern.search(self.source.text)
+            for pattern in _MARKDOWN_PATTERNS
+        )
+
+    def _has_wrong_line_count(self) -> bool:
+        expected_count = self.source.line_count
+        if self.output.line_count >= expected_count:
+            return self.output.line_count > expected_count
+        return any(candidate.line_count == expected_count for candidate in self.candidates)
+
+    def _needs_translation(self) -> bool:
+        if self.allows_copy:
+            return False
+        if self.candidates:
+            return not any(_is_copy(candidate, self.source) for candidate in self.candidates)
+        return _is_prose(self.source)
+
+    def _has_repetition(self) -> bool:
+        if self.output.weighted_length < _MIN_REPETITION_LENGTH:
+            return False
+        return (
+            self.output.information_density < _MIN_DENSITY_RATIO * self.source.information_density
+        )
+
+    def _get_expected_length(self) -> float:
+        return median(profile.weighted_length for profile in self.candidates or [self.source])
+
+    def _find_length_fault(self) -> OutputFault | None:
+        bounds = _BOUNDS_AGAINST_CANDIDATES if self.candidates else _BOUNDS_AGAINST_SOURCE
+        expected_length = self._get_expected_length()
+        if self.output.weighted_length > expected_length * bounds.max_ratio + bounds.margin:
+            return OutputFault.TOO_LONG
+        if self.output.weighted_length < (expected_length - bounds.margin) * bounds.min_ratio:
+            return OutputFault.TOO_SHORT
+        return None
+
+    def _has_wrong_script(self) -> bool:
+        script = self.target.script
+        share = self.output.compute_script_share(script)
+        if share >= 1 - _MAX_SCRIPT_SHARE_DEFICIT:
+            return False
+        if not self.candidates:
+            return share < _MIN_SCRIPT_SHARE and _is_prose(self.output)
+        expected_share = min(profile.compute_script_share(script) for profile in self.candidates)
+        return share < expected_share - _MAX_SCRIPT_SHARE_DEFICIT
+
+    def _is_unrelated(self) -> bool:
+        """Whether the output is longer than the candidates and shares almost nothing with them."""
+        min_length = self._get_expected_length() * _MIN_UNRELATED_LENGTH_RATIO
+        if not self.candidates or self.output.weighted_length < max(
+            min_length, _MIN_UNRELATED_LENGTH
+        ):
+            return False
+        candidate_ngrams = set().union(*(candidate.ngrams for candidate in self.candidates))
+        shared_count = len(self.output.ngrams & candidate_ngrams)
+        return shared_count < _MIN_NGRAM_OVERLAP * min(
+            len(self.output.ngrams), len(candidate_ngrams)
+        )
+
+
+def _is_copy(profile: TextProfile, source: TextProfile) -> bool:
+    return bool(source.letters) and bool(
+        Levenshtein.normalized_similarity(
+            profile.letters, source.letters, score_cutoff=_MIN_COPY_SIMILARITY
+        )
+    )
+
+
+def _is_prose(profile: TextProfile) -> bool:
+    return sum(1 for word in profile.words if word == word.lower()) >= _MIN_PROSE_WORD_COUNT
+
+
+def _remove_terms(text: str, terms: Iterable[str]) -> str:
+    pattern = "|".join(map(re.escape, sorted(terms, key=len, reverse=True)))
+    return re.sub(pattern, " ", text, flags=re.IGNORECASE)
