@@ -1,5 +1,5 @@
 """Importing this module registers every table in `SQLModel.metadata`."""
 
-from tutti.models import crash_report, sync_record, tokens, usage, user
+from tutti.models import crash_report, document, sync_record, tokens, usage, user
 
-__all__ = ["crash_report", "sync_record", "tokens", "usage", "user"]
+__all__ = ["crash_report", "document", "sync_record", "tokens", "usage", "user"]

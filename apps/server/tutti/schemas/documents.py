@@ -5,8 +5,8 @@ from uuid import UUID
 from pydantic import Field
 
 from tutti.core.document_errors import DocumentErrorCode
-from tutti.schemas.base import ApiModel
-from tutti.schemas.translation import Tone
+from tutti.schemas.base import ApiModel, SourceLanguageCode, TargetLanguageCodes
+from tutti.schemas.translation import ContextNote, Tone
 
 
 class DocumentStatus(StrEnum):
@@ -15,6 +15,16 @@ class DocumentStatus(StrEnum):
     PROCESSING = "processing"
     DONE = "done"
     FAILED = "failed"
+
+
+class DocumentUploadFields(ApiModel):
+    """The form fields that accompany `file`."""
+
+    source_lang: SourceLanguageCode
+    target_langs: TargetLanguageCodes
+    file_name: str = Field(default="", description="Takes precedence over the file part's name.")
+    tone: Tone = Tone.AUTOMATIC
+    context: ContextNote = ""
 
 
 class DocumentOutput(ApiModel):
