@@ -1,0 +1,63 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { createThemedStyles, iconSize, radius, spacing, useTheme } from '../../theme';
+import { getLanguageName } from '../../utils/languages';
+import { StopIcon } from './StopIcon';
+import { UnsupportedButton } from './UnsupportedButton';
+import { usePlayback } from './usePlayback';
+
+interface SpeakButtonProps {
+  id: string;
+  text: string;
+  languageCode: string;
+}
+
+export function SpeakButton(props: SpeakButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isPlaying, unsupportedReason, startPlayback, stopPlayback } = usePlayback(props);
+  const languageName = getLanguageName(props.languageCode);
+  const label = `Read ${languageName} aloud`;
+
+  if (unsupportedReason) {
+    return <UnsupportedButton icon={VolumeOff} label={label} reason={unsupportedReason} />;
+  }
+  // One element serves both states, so that a screen reader keeps its focus.
+  return (
+    <Touchable
+      aria-label={isPlaying ? `Stop reading ${languageName}` : label}
+      onPress={isPlaying ? stopPlayback : () => startPlayback()}
+      style={styles.button}
+    >
+      {isPlaying ? (
+        <View style={styles.pill}>
+          <StopIcon size={iconSize.chip} color={colors.accent} />
+          <AppText variant="label" color="accent">
+            Stop
+          </AppText>
+        </View>
+      ) : (
+        <Volume2 size={iconSize.row} color={colors.accent} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ hues }) => ({
+  button: { alignItems: 'center' },
+  pill: {
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginLeft: spacing.sm,
+    paddingLeft: 10,
+    paddingRight: spacing.md,
+    borderRadius: radius.round,
+    backgroundColor: hues.blue.tint,
+  },
+}));

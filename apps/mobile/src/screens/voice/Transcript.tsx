@@ -1,0 +1,48 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, Text } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { getDirectionStyle } from '../../components/LanguageText';
+import { useDictationStore } from '../../stores/dictationStore';
+import { useTheme } from '../../theme';
+
+const LINE_HEIGHT = 34;
+const VISIBLE_LINE_COUNT = 4;
+
+/** The words so far, scrolled to the latest. Words that may still change are grey. */
+export function Transcript() {
+  const { colors } = useTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const finalText = useDictationStore((state) => state.finalText);
+  const interimText = useDictationStore((state) => state.interimText);
+  const languageCode = useDictationStore((state) => state.languageCode);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+      style={styles.scrollView}
+    >
+      {finalText || interimText ? (
+        <AppText
+          accessibilityLanguage={languageCode}
+          style={[styles.text, getDirectionStyle(languageCode)]}
+        >
+          {finalText}
+          <Text style={{ color: colors.secondaryText }}>{interimText}</Text>
+        </AppText>
+      ) : (
+        <AppText color="secondaryText" style={styles.text}>
+          Speak now
+        </AppText>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { height: LINE_HEIGHT * VISIBLE_LINE_COUNT },
+  text: { fontSize: 26, lineHeight: LINE_HEIGHT, fontWeight: '500' },
+});
