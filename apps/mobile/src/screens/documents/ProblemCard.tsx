@@ -1,0 +1,33 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { iconSize, spacing, useTheme } from '../../theme';
+
+interface ProblemCardProps {
+  title: string;
+  advice: string;
+}
+
+export function ProblemCard({ title, advice }: ProblemCardProps) {
+  const { colors } = useTheme();
+  useAnnouncement(`${title}. ${advice}`);
+  return (
+    <Card style={styles.card}>
+      <TriangleAlert size={iconSize.row} color={colors.danger} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="cardTitle" color="danger">
+          {title}
+        </AppText>
+        <AppText>{advice}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
+});
