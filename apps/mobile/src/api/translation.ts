@@ -6,7 +6,7 @@ import type {
   TranslationJob,
 } from './types';
 
-const BASE_TIMEOUT_MS = 60_000;
+const BASE_TIMEOUT_MS = 40_000;
 const TIMEOUT_MS_PER_CHARACTER = 24;
 
 /** Exceeds the server's engine and combiner timeouts, which grow with the text's length. */

@@ -23,12 +23,15 @@ export async function countGuestRecords(database: Database): Promise<RecordCount
   };
 }
 
-/** Gives the guest's records to `ownerId`, whose next sync uploads them. */
+/**
+ * Gives the guest's records to `ownerId`, whose next sync uploads them. The transfer counts as an
+ * edit, because the server discards edits that precede the account's last data deletion.
+ */
 export function transferGuestRecords(database: Database, ownerId: string): Promise<void> {
   return runInTransaction(database, async () => {
     for (const table of RECORD_TABLES) {
-      const sql = `UPDATE ${table} SET owner_id = ? WHERE owner_id = ?`;
-      await database.runAsync(sql, [ownerId, GUEST_OWNER_ID]);
+      const sql = `UPDATE ${table} SET owner_id = ?, edited_at = ? WHERE owner_id = ?`;
+      await database.runAsync(sql, [ownerId, new Date().toISOString(), GUEST_OWNER_ID]);
     }
   });
 }

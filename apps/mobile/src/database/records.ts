@@ -2,7 +2,7 @@
 
 import type { GlossaryTerm, SyncChange, TargetPreset, TranslationJob } from '../api/types';
 import type { Database, SqlValue } from '../services/database/types';
-import { foldForSearch } from '../utils/search';
+import { foldForSearch } from '../utils/searchFolding';
 
 export interface RecordData {
   job: TranslationJob;

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { inputLimits } from '../api/generated/catalog';
 import type { GlossaryTerm } from '../api/types';
 import { createId } from '../utils/ids';
+import { foldForSearch } from '../utils/searchFolding';
 import {
   deleteLocalRecord,
   listLocalRecords,
@@ -10,7 +11,11 @@ import {
   type UndoDeletion,
 } from './localRecords';
 
-export type GlossaryEntry = GlossaryTerm & { id: string };
+export interface GlossaryEntry extends GlossaryTerm {
+  id: string;
+  /** `term` without case and accents. */
+  foldedTerm: string;
+}
 
 interface GlossaryState {
   /** Sorted by term. */
@@ -22,9 +27,8 @@ interface GlossaryState {
   findTermsInText: (text: string) => GlossaryTerm[];
 }
 
-function normalizeForMatching(text: string): string {
-  // Upper case has no context rules, unlike lower case with its final sigma.
-  return text.normalize('NFC').toUpperCase().replace(/\s+/g, ' ').replaceAll('’', "'");
+function foldForMatching(text: string): string {
+  return foldForSearch(text).replace(/\s+/g, ' ');
 }
 
 export const useGlossaryStore = create<GlossaryState>()((_set, get) => ({
@@ -33,16 +37,17 @@ export const useGlossaryStore = create<GlossaryState>()((_set, get) => ({
   deleteTerm: (termId) => deleteLocalRecord('glossary_term', termId),
 
   findTermsInText(text) {
-    const normalizedText = normalizeForMatching(text);
+    const foldedText = foldForMatching(text);
     return get()
-      .terms.filter(({ term }) => normalizedText.includes(normalizeForMatching(term)))
+      .terms.filter(({ foldedTerm }) => foldedText.includes(foldedTerm))
       .slice(0, inputLimits.maxGlossaryTermCount)
       .map(({ term, translations }) => ({ term, translations }));
   },
 }));
 
 export async function loadGlossary(): Promise<void> {
-  const terms = await listLocalRecords('glossary_term');
+  const records = await listLocalRecords('glossary_term');
+  const terms = records.map((record) => ({ ...record, foldedTerm: foldForMatching(record.term) }));
   const collator = new Intl.Collator();
   terms.sort((first, second) => collator.compare(first.term, second.term));
   useGlossaryStore.setState({ terms });

@@ -2,7 +2,12 @@ import { create } from 'zustand';
 
 import type { TranslationJob } from '../api/types';
 import { getDatabase } from '../database/connection';
-import { clearHistory } from '../database/historyRepository';
+import {
+  clearHistory,
+  listHistory,
+  type HistoryEntry,
+  type HistoryQuery,
+} from '../database/historyRepository';
 import { GUEST_OWNER_ID } from '../database/records';
 import { applyServerChange } from '../database/syncRepository';
 import {
@@ -15,9 +20,12 @@ import {
 import { reloadStores } from './recordEvents';
 import { getOwnerId } from './sessionStore';
 
+export type { HistoryEntry };
+
 interface HistoryState {
   /** Increases whenever the stored jobs change, by a local edit or by sync. */
   changeCount: number;
+  listEntries: (query: Omit<HistoryQuery, 'ownerId'>) => Promise<HistoryEntry[]>;
   getJob: (jobId: string) => Promise<TranslationJob | null>;
   /** Stores a response of `POST /translate`, unless it failed. Keeps the stored favourite. */
   saveJob: (job: TranslationJob) => Promise<void>;
@@ -36,6 +44,8 @@ async function patchJob(jobId: string, patch: Partial<TranslationJob>): Promise<
 export const useHistoryStore = create<HistoryState>()(() => ({
   changeCount: 0,
 
+  listEntries: (query) => listHistory(getDatabase(), { ...query, ownerId: getOwnerId() }),
+
   getJob: async (jobId) => (await findLocalRecord('job', jobId))?.data ?? null,
 
   async saveJob(job) {
@@ -45,7 +55,7 @@ export const useHistoryStore = create<HistoryState>()(() => ({
     if (job.status === 'failed' || hasOwnerSignedOut) return;
 
     const data = { ...job, favourite: stored?.data.favourite ?? job.favourite };
-    if (userId === null || stored?.syncStatus === 'pending') {
+    if (userId === null || job.syncedAt === null || stored?.syncStatus === 'pending') {
       await commitEdit('job', { id, data, ownerId: userId ?? stored?.ownerId ?? GUEST_OWNER_ID });
     } else {
       // The server stored this job while translating it, so there is nothing to push.

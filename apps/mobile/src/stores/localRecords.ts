@@ -9,9 +9,9 @@ import {
 } from '../database/recordRepository';
 import type { RecordData, RecordKind, StoredRecord } from '../database/records';
 import { localEdits, reloadStores } from './recordEvents';
-import { getOwnerId } from './sessionStore';
+import { getOwnerId, useSessionStore } from './sessionStore';
 
-/** Restores a deleted record. */
+/** Restores a deleted record, unless the user has signed out or erased their data since. */
 export type UndoDeletion = () => Promise<void>;
 
 export function findLocalRecord<Kind extends RecordKind>(
@@ -53,10 +53,11 @@ export async function saveLocalRecord<Kind extends RecordKind>(
 }
 
 export async function deleteLocalRecord(kind: RecordKind, id: string): Promise<UndoDeletion> {
-  const ownerIdAtDeletion = getOwnerId();
+  const { clearCount } = useSessionStore.getState();
   const stored = await findLocalRecord(kind, id);
   if (stored) await commitEdit(kind, { ...stored, data: null });
   return async () => {
-    if (stored && getOwnerId() === ownerIdAtDeletion) await commitEdit(kind, stored);
+    const wasDataCleared = useSessionStore.getState().clearCount !== clearCount;
+    if (stored && !wasDataCleared) await commitEdit(kind, stored);
   };
 }

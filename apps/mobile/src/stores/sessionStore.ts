@@ -7,12 +7,11 @@ import { getDatabase } from '../database/connection';
 import { eraseAllData, eraseOwnerData } from '../database/ownerRepository';
 import { GUEST_OWNER_ID, RECORD_KINDS } from '../database/records';
 import { getServices } from '../services/registry';
-import { createEmitter } from '../utils/emitter';
 import { createId } from '../utils/ids';
 import { reloadStores } from './recordEvents';
 
 export const SESSION_KEY = 'tutti.session';
-const INSTALL_ID_KEY = 'tutti.installId';
+export const INSTALL_ID_KEY = 'tutti.installId';
 
 export type SignOutReason = 'expired' | 'account_deleted';
 
@@ -28,6 +27,8 @@ interface SessionState extends Credentials {
   expiredUser: Account | null;
   /** Set when the server, not the user, ended the session. */
   signOutReason: SignOutReason | null;
+  /** Increases on every sign-out, deletion and account switch. */
+  clearCount: number;
   startSession: (result: SignInResult) => Promise<void>;
   /** Signs out on this device and removes the account's records from it. */
   endSession: () => Promise<void>;
@@ -40,10 +41,16 @@ interface SessionState extends Credentials {
   clearSignOutReason: () => void;
 }
 
-const userDataCleared = createEmitter();
-
 /** Tells a store to drop what it holds of the user: on sign-out, deletion or an account switch. */
-export const onUserDataCleared = userDataCleared.subscribe;
+export function onUserDataCleared(listener: () => void): () => void {
+  return useSessionStore.subscribe((state, previous) => {
+    if (state.clearCount > previous.clearCount) listener();
+  });
+}
+
+function announceDataCleared(): void {
+  useSessionStore.setState(({ clearCount }) => ({ clearCount: clearCount + 1 }));
+}
 
 function applySession(session: StoredSession | null): void {
   const { sessionToken = null, user = null } = session ?? {};
@@ -65,7 +72,7 @@ function persistSession(): Promise<void> {
 
 /** The stored session goes last: if the app is killed first, the next 401 resumes the work. */
 async function clearUserData(eraseRecords: () => Promise<void>): Promise<void> {
-  userDataCleared.emit();
+  announceDataCleared();
   await eraseRecords();
   await persistSession();
   await reloadStores(RECORD_KINDS);
@@ -77,12 +84,13 @@ export const useSessionStore = create<SessionState>()((set, get) => ({
   user: null,
   expiredUser: null,
   signOutReason: null,
+  clearCount: 0,
 
   async startSession(result) {
     const isAccountSwitch = ![GUEST_OWNER_ID, result.user.id].includes(getOwnerId());
     applySession(result);
     set({ signOutReason: null });
-    if (isAccountSwitch) userDataCleared.emit();
+    if (isAccountSwitch) announceDataCleared();
     await reloadStores(RECORD_KINDS);
     await persistSession();
   },

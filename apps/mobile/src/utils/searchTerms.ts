@@ -1,4 +1,4 @@
-import { foldForSearch } from './search';
+import { foldForSearch } from './searchFolding';
 
 // Each term becomes one SQL condition, and a pasted paragraph is identified well before this count.
 const MAX_SEARCH_TERM_COUNT = 20;

@@ -1,0 +1,77 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { TranslationJob } from '../../api/types';
+import { useScreenPadding } from '../../components/ScrollScreen';
+import type { HistoryEntry } from '../../stores/historyStore';
+import { onUserDataCleared } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
+import { EntryMenu } from './EntryMenu';
+import { HistoryCard } from './HistoryCard';
+import { HistoryFilters } from './HistoryFilters';
+import { HistoryHeaderActions } from './HistoryHeaderActions';
+import { HistoryPlaceholder } from './HistoryPlaceholder';
+import { SyncNotice } from './SyncNotice';
+import { TimelineRow } from './TimelineRow';
+import { useHistoryEntries, type HistoryFilter } from './useHistoryEntries';
+import { useHistorySummary } from './useHistorySummary';
+
+const NO_FILTER: HistoryFilter = { searchText: '', favouritesOnly: false };
+
+export function HistoryScreen() {
+  const padding = useScreenPadding();
+  const listRef = useRef<FlatList<HistoryEntry>>(null);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [menu, setMenu] = useState<{ job: TranslationJob; visible: boolean } | null>(null);
+  const { list, hasFailed, reloadEntries, loadNextPage } = useHistoryEntries(filter);
+  const summary = useHistorySummary();
+  const openMenu = useCallback((job: TranslationJob) => setMenu({ job, visible: true }), []);
+
+  useScrollToTop(listRef);
+  useEffect(() => onUserDataCleared(() => setFilter(NO_FILTER)), []);
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        testID="history-list"
+        data={list?.entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item, index }) => (
+          <TimelineRow
+            timestamp={item.data.createdAt}
+            previousTimestamp={list?.entries[index - 1]?.data.createdAt}
+          >
+            <HistoryCard
+              entry={item}
+              searchText={list?.filter.searchText ?? ''}
+              onLongPress={openMenu}
+            />
+          </TimelineRow>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <HistoryFilters filter={filter} onChange={setFilter} />
+            <SyncNotice guestJobCount={summary.guestJobCount} />
+          </View>
+        }
+        ListEmptyComponent={
+          <HistoryPlaceholder filter={list?.filter} hasFailed={hasFailed} onRetry={reloadEntries} />
+        }
+        onEndReached={loadNextPage}
+        windowSize={7}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+      />
+      <HistoryHeaderActions summary={summary} favouritesOnly={filter.favouritesOnly} />
+      {menu && <EntryMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 6, paddingBottom: spacing.sm },
+});
