@@ -1,0 +1,24 @@
+import { apiClient } from './client';
+import type { Account, Schemas } from './types';
+
+export const accountApi = {
+  async getAccount(): Promise<Account> {
+    return (await apiClient.get<Account>('/account')).data;
+  },
+
+  async updateAccount(update: Schemas['AccountUpdate']): Promise<Account> {
+    return (await apiClient.patch<Account>('/account', update)).data;
+  },
+
+  async recordPurchase(receipt: string): Promise<Account> {
+    return (await apiClient.post<Account>('/account/purchases', { receipt })).data;
+  },
+
+  async requestDataDeletion(): Promise<Account> {
+    return (await apiClient.post<Account>('/account/data-deletion')).data;
+  },
+
+  async deleteAccount(): Promise<void> {
+    await apiClient.delete('/account');
+  },
+};

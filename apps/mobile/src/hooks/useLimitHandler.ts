@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+
+import type { PaywallReason } from '../navigation/types';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { showToast } from '../stores/toastStore';
+import { useUsageStore } from '../stores/usageStore';
+import { getLimitMessage } from '../utils/errorMessages';
+
+/** Returns the handler of a plan limit: the Paywall on the free plan, a message on Premium. */
+export function useLimitHandler(): (reason: PaywallReason) => void {
+  const navigation = useAppNavigation();
+  return useCallback(
+    (reason) => {
+      const { plan, limits } = useUsageStore.getState();
+      if (plan === 'premium') showToast(getLimitMessage(reason, limits));
+      else navigation.navigate('Paywall', { reason });
+    },
+    [navigation],
+  );
+}
