@@ -6,10 +6,14 @@ T = TypeVar("T")
 
 
 async def gather_results(coroutines: Iterable[Coroutine[object, None, T]]) -> list[T]:
-    """Run concurrently. The first exception cancels the rest and is raised as is, ungrouped."""
+    """Run concurrently. The first exception cancels and awaits the rest, and is not grouped."""
     tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
     try:
         return await asyncio.gather(*tasks)
-    finally:
+    except BaseException:
         for task in tasks:
-            task.cancel()
+            # Cancelling twice would interrupt the task's own cleanup.
+            if not task.cancelling():
+                task.cancel()
+        await asyncio.gather(*tasks, return_exceptions=True)
+        raise

@@ -3,7 +3,8 @@
 import re
 
 # Each repetition is bounded or starts at a token boundary, so matching takes linear time.
-URL = r"(?:https?://|www\.)[A-Za-z0-9\-._~:/?#@!$&*+,;=%]*[A-Za-z0-9/=_#-]"
+_URL_START = r"https?://|www\.(?=[A-Za-z0-9-]{1,63}\.[A-Za-z])"
+URL = rf"(?:{_URL_START})[A-Za-z0-9\-._~:/?#@!$&*+,;=%]*[A-Za-z0-9/=_#-]"
 EMAIL = r"(?<![A-Za-z0-9._%+-])[A-Za-z0-9._%+-]{1,64}@[A-Za-z0-9-]+(?:\.[A-Za-z0-9-]+)+"
 HANDLE = r"(?<![A-Za-z0-9])@[A-Za-z_][A-Za-z0-9_]+"
 TAG = r"</?[A-Za-z][A-Za-z0-9-]{0,30}(?:\s+[A-Za-z:-]{1,30}=[^<>\n]{0,300})?\s?/?>"

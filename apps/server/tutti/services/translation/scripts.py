@@ -20,8 +20,12 @@ def build_character_class(*scripts: str) -> str:
     return "".join(rf"\p{{Script={name}}}" for name in sorted(names))
 
 
+def extract_script_characters(text: str, script: str) -> str:
+    return "".join(_compile_script_pattern(script).findall(text))
+
+
 def count_script_characters(text: str, script: str) -> int:
-    return sum(map(len, _compile_script_pattern(script).findall(text)))
+    return len(extract_script_characters(text, script))
 
 
 @cache

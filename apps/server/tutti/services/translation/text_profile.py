@@ -7,7 +7,7 @@ from functools import cached_property
 import regex
 
 from tutti.services.translation.protected_tokens import PROTECTED_TOKEN_PATTERN
-from tutti.services.translation.scripts import count_script_characters
+from tutti.services.translation.scripts import extract_script_characters
 
 # The number of Latin letters that one character of each range typically translates to.
 _CHARACTER_WEIGHTS = (
@@ -19,19 +19,23 @@ _CHARACTER_WEIGHTS = (
 _WORD_PATTERN = regex.compile(r"\p{L}[\p{L}\p{M}]*")
 
 
+def _compute_weighted_length(text: str) -> float:
+    """Return the length in Latin letters, which is comparable between scripts."""
+    if text.isascii():
+        return len(text)
+    return len(text) + sum(
+        (weight - 1) * sum(map(len, pattern.findall(text)))
+        for pattern, weight in _CHARACTER_WEIGHTS
+    )
+
+
 class TextProfile:
     def __init__(self, text: str) -> None:
         self.text = text.strip()
 
     @cached_property
     def weighted_length(self) -> float:
-        """The length in Latin letters, which is comparable between scripts."""
-        if self.text.isascii():
-            return len(self.text)
-        return len(self.text) + sum(
-            (weight - 1) * sum(map(len, pattern.findall(self.text)))
-            for pattern, weight in _CHARACTER_WEIGHTS
-        )
+        return _compute_weighted_length(self.text)
 
     @cached_property
     def line_count(self) -> int:
@@ -67,7 +71,8 @@ class TextProfile:
         """Return the share of the letters that belong to `script`, or 1 without letters."""
         if not self.letters:
             return 1.0
-        return count_script_characters(self.letters, script) / len(self.letters)
+        script_letters = extract_script_characters(self.letters, script)
+        return _compute_weighted_length(script_letters) / _compute_weighted_length(self.letters)
 
     @cached_property
     def _parts(self) -> list[str]:

@@ -18,7 +18,7 @@ from tutti.services.translation.text_profile import TextProfile
 
 class OutputFault(StrEnum):
     EMPTY = "empty"
-    MARKDOWN = "markdown"
+    ADDED_MARKUP = "added_markup"
     LINE_COUNT = "line_count"
     LOST_TOKEN = "lost_token"
     REPETITION = "repetition"
@@ -36,19 +36,26 @@ class _LengthBounds:
     margin: int
 
 
-_BOUNDS_AGAINST_CANDIDATES = _LengthBounds(min_ratio=0.62, max_ratio=1.6, margin=25)
+_BOUNDS_AGAINST_CANDIDATES = _LengthBounds(min_ratio=0.72, max_ratio=1.6, margin=20)
 _BOUNDS_AGAINST_SOURCE = _LengthBounds(min_ratio=0.45, max_ratio=2.2, margin=40)
 
-_MARKDOWN_PATTERNS = (re.compile("```"), re.compile(r"\*\*[^*\n]+\*\*"), re.compile(r"\A#{1,6} "))
+_MARKUP_PATTERNS = (
+    re.compile("```"),
+    re.compile(r"\*\*[^*\n]+\*\*"),
+    re.compile(r"\A#{1,6} "),
+    re.compile("</[a-z]{1,10}>"),
+)
+_MAX_LIST_LINE_LENGTH = 100
+_EXTRA_TEXT_RATIO = 1.25
 _MIN_REPETITION_LENGTH = 60
 _MIN_DENSITY_RATIO = 0.4
 _MIN_COPY_SIMILARITY = 0.9
+_CODE_CHARACTER_PATTERN = re.compile(r"[0-9$#/_=+]")
 # With fewer lowercase words, a text may be a name or a term that stays as it is.
 _MIN_PROSE_WORD_COUNT = 4
 _MAX_SCRIPT_SHARE_DEFICIT = 0.35
 _MIN_SCRIPT_SHARE = 0.3
 _MIN_UNRELATED_LENGTH = 35
-_MIN_UNRELATED_LENGTH_RATIO = 1.2
 _MIN_NGRAM_OVERLAP = 0.1
 
 
@@ -70,13 +77,13 @@ class OutputValidator:
         """Return the first fault of `output_text`. `candidates` are trusted translations."""
         if not output_text.strip():
             return OutputFault.EMPTY
-        if output_text in candidates:
-            return None
         output = self._get_profile(output_text)
         profiles = [self._get_profile(candidate) for candidate in candidates]
         comparison = _Comparison(self._source, output, profiles, target, allows_copy)
         if fault := comparison.find_structure_fault():
             return fault
+        if output_text in candidates:
+            return None
         fault = comparison.find_wording_fault()
         if fault and glossary and any(required in output_text for required in glossary.values()):
             # The candidates ignore the glossary, so judge only the text around its terms.
@@ -106,8 +113,8 @@ class _Comparison:
     allows_copy: bool
 
     def find_structure_fault(self) -> OutputFault | None:
-        if self._has_added_markdown():
-            return OutputFault.MARKDOWN
+        if self._has_added_markup():
+            return OutputFault.ADDED_MARKUP
         if self._has_wrong_line_count():
             return OutputFault.LINE_COUNT
         if any(token not in self.output.text for token in self.source.protected_tokens):
@@ -125,24 +132,32 @@ class _Comparison:
             return OutputFault.WRONG_SCRIPT
         return OutputFault.UNRELATED if self._is_unrelated() else None
 
-    def _has_added_markdown(self) -> bool:
+    def _has_added_markup(self) -> bool:
         return any(
             pattern.search(self.output.text) and not pattern.search(self.source.text)
-            for pattern in _MARKDOWN_PATTERNS
+            for pattern in _MARKUP_PATTERNS
         )
 
     def _has_wrong_line_count(self) -> bool:
+        """Whether added lines hold extra text, or a list lost lines that a candidate kept."""
         expected_count = self.source.line_count
-        if self.output.line_count >= expected_count:
-            return self.output.line_count > expected_count
-        return any(candidate.line_count == expected_count for candidate in self.candidates)
+        if self.output.line_count > expected_count:
+            return self._has_extra_text()
+        is_list = self.source.weighted_length <= expected_count * _MAX_LIST_LINE_LENGTH
+        is_kept_elsewhere = any(profile.line_count == expected_count for profile in self.candidates)
+        return is_list and is_kept_elsewhere and self.output.line_count < expected_count
+
+    def _has_extra_text(self) -> bool:
+        return self.output.weighted_length > self._get_expected_length() * _EXTRA_TEXT_RATIO
 
     def _needs_translation(self) -> bool:
-        if self.allows_copy:
+        if self.allows_copy or any(_is_copy(profile, self.source) for profile in self.candidates):
             return False
-        if self.candidates:
-            return not any(_is_copy(candidate, self.source) for candidate in self.candidates)
-        return _is_prose(self.source)
+        if _is_prose(self.source):
+            return True
+        # A short text in capitals, or with digits or symbols, may be an acronym, a unit or a code.
+        is_code = self.source.text.isupper() or _CODE_CHARACTER_PATTERN.search(self.source.text)
+        return bool(self.candidates) and not is_code
 
     def _has_repetition(self) -> bool:
         if self.output.weighted_length < _MIN_REPETITION_LENGTH:
@@ -175,10 +190,8 @@ class _Comparison:
 
     def _is_unrelated(self) -> bool:
         """Whether the output is longer than the candidates and shares almost nothing with them."""
-        min_length = self._get_expected_length() * _MIN_UNRELATED_LENGTH_RATIO
-        if not self.candidates or self.output.weighted_length < max(
-            min_length, _MIN_UNRELATED_LENGTH
-        ):
+        is_short = self.output.weighted_length < _MIN_UNRELATED_LENGTH
+        if not self.candidates or is_short or not self._has_extra_text():
             return False
         candidate_ngrams = set().union(*(candidate.ngrams for candidate in self.candidates))
         shared_count = len(self.output.ngrams & candidate_ngrams)
