@@ -1,0 +1,62 @@
+"""Renders a page with and without its text, to settle what geometry cannot."""
+
+import math
+from contextlib import closing
+from pathlib import Path
+
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_api
+from PIL import Image, ImageChops, ImageStat
+
+from tutti.services.documents.pdf.extraction.content import PageContent, Rgb
+from tutti.services.documents.pdf.extraction.interpreter import MAX_FORM_DEPTH
+from tutti.services.documents.pdf.geometry import Box, Matrix
+
+LONG_SIDE_PIXELS = 900
+MIN_VISIBLE_DIFFERENCE = 6
+MIN_INK_CONTRAST = 50
+# Ink darkens the median of a word's box, so paper is sampled this many points around it too.
+PAPER_SAMPLE_MARGIN = 3
+
+
+class PageRendering:
+    """Methods take boxes in page coordinates."""
+
+    def __init__(self, path: Path, content: PageContent) -> None:
+        scale = LONG_SIDE_PIXELS / max(content.box.width, content.box.height)
+        with closing(pdfium.PdfDocument(path)) as document:
+            page = document[content.page_index]
+            page.set_mediabox(*content.box)
+            page.set_cropbox(*content.box)
+            page.set_rotation(0)
+            with_text = _render_page(page, scale)
+            for text_object in page.get_objects([pdfium_api.FPDF_PAGEOBJ_TEXT], MAX_FORM_DEPTH):
+                pdfium_api.FPDFPageObj_SetIsActive(text_object, False)
+            self._background = _render_page(page, scale)
+        self._difference = ImageChops.difference(with_text, self._background)
+        left, bottom = content.box.left, content.box.bottom
+        self._pixel_matrix = Matrix(scale, 0, 0, -scale, -left * scale, bottom * scale)
+
+    def shows_text(self, box: Box) -> bool:
+        histogram = self._crop_image(self._difference, box).convert("L").histogram()
+        return any(histogram[MIN_VISIBLE_DIFFERENCE:])
+
+    def has_background_ink(self, box: Box) -> bool:
+        pixels = self._crop_image(self._background, box).convert("L").tobytes()
+        return max(pixels) - min(pixels) >= MIN_INK_CONTRAST
+
+    def get_background_color(self, box: Box) -> Rgb:
+        sample_box = box.expand(PAPER_SAMPLE_MARGIN, PAPER_SAMPLE_MARGIN)
+        red, green, blue = ImageStat.Stat(self._crop_image(self._background, sample_box)).median
+        return red, green, blue
+
+    def _crop_image(self, image: Image.Image, box: Box) -> Image.Image:
+        pixels = box.transform(self._pixel_matrix).clip_to(Box(0, 0, *image.size))
+        left, top = math.floor(pixels.left), math.floor(pixels.top)
+        right, bottom = math.ceil(pixels.right), math.ceil(pixels.bottom)
+        return image.crop((left, top, max(right, left + 1), max(bottom, top + 1)))
+
+
+def _render_page(page: pdfium.PdfPage, scale: float) -> Image.Image:
+    image: Image.Image = page.render(scale=scale, draw_annots=False).to_pil()
+    return image.convert("RGB")

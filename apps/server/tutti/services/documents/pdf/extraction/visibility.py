@@ -1,0 +1,115 @@
+"""Separates visible words from hidden ones and from the OCR layer of a scan."""
+
+import statistics
+from collections.abc import Sequence
+from pathlib import Path
+
+from tutti.services.documents.pdf.extraction.content import (
+    BLACK,
+    WHITE,
+    Graphic,
+    GraphicKind,
+    PageContent,
+    get_color_distance,
+)
+from tutti.services.documents.pdf.extraction.fonts import FontFamily
+from tutti.services.documents.pdf.extraction.rendering import PageRendering
+from tutti.services.documents.pdf.extraction.words import Style, Word
+from tutti.services.documents.pdf.geometry import Box, BoxIndex, get_reading_matrix
+
+INVISIBLE_RENDER_MODES = (3, 7)
+MAX_CAMOUFLAGE_DISTANCE = 12
+# The height of a word's centre above its baseline, in ems.
+CENTER_HEIGHT = 0.3
+# Painted text under an image is an OCR layer only if this share of the page's words is unseen.
+MIN_OCR_WORD_SHARE = 0.7
+# OCR guesses each word's size. Sizes within this ratio of the page's median become the median.
+MAX_OCR_SIZE_RATIO = 1.35
+MIN_LIGHT_PAPER_LEVEL = 110
+
+
+def select_readable_words(words: Sequence[Word], content: PageContent, path: Path) -> list[Word]:
+    """Return the words that a reader sees, as text or in a scan, and mark the others as removed."""
+    areas = BoxIndex(item for item in content.graphics if item.kind is not GraphicKind.STROKE)
+    hidden_words = {word for word in words if _is_clipped(word)}
+    suspects = [word for word in words if word not in hidden_words and _may_be_hidden(word, areas)]
+    if suspects:
+        rendering = PageRendering(path, content)
+        unseen_words = [
+            word
+            for word in suspects
+            if _is_unpainted(word) or not rendering.shows_text(_get_core_box(word))
+        ]
+        is_scan = len(unseen_words) >= MIN_OCR_WORD_SHARE * len(words)
+        ocr_words = [
+            word
+            for word in unseen_words
+            if (is_scan and _is_on_image(word, areas)) or _describes_drawn_text(word, rendering)
+        ]
+        _restyle_ocr_words(ocr_words, rendering)
+        hidden_words |= set(unseen_words) - set(ocr_words)
+    for word in hidden_words:
+        word.mark_removed()
+    return [word for word in words if word not in hidden_words]
+
+
+def _get_center(word: Word) -> Box:
+    x, y = get_reading_matrix(word.angle).transform_point(
+        (word.left + word.right) / 2, word.baseline - CENTER_HEIGHT * word.style.size
+    )
+    return Box(x, y, x, y)
+
+
+def _get_core_box(word: Word) -> Box:
+    """Return the middle of the word, which no neighbour reaches, in page coordinates."""
+    box = word.box
+    return box.expand(-box.width / 8, -box.height / 8).transform(get_reading_matrix(word.angle))
+
+
+def _is_clipped(word: Word) -> bool:
+    clip = word.glyphs[0].state.clip
+    return not (clip.overlaps(_get_center(word)) or clip.overlaps(_get_core_box(word)))
+
+
+def _is_unpainted(word: Word) -> bool:
+    return word.style.opacity == 0 or word.glyphs[0].state.render_mode in INVISIBLE_RENDER_MODES
+
+
+def _is_on_image(word: Word, areas: BoxIndex[Graphic]) -> bool:
+    return any(area.kind is GraphicKind.IMAGE for area in areas.find_overlapping(_get_center(word)))
+
+
+def _describes_drawn_text(word: Word, rendering: PageRendering) -> bool:
+    """Return whether the word is an unpainted copy of text in an image or in outlines."""
+    has_text = any(character.isalnum() for character in word.text)
+    return _is_unpainted(word) and has_text and rendering.has_background_ink(_get_core_box(word))
+
+
+def _may_be_hidden(word: Word, areas: BoxIndex[Graphic]) -> bool:
+    """Return whether the word is unpainted, under a graphic, or in its background's colour."""
+    if _is_unpainted(word):
+        return True
+    background = WHITE
+    if overlapping_areas := areas.find_overlapping(_get_center(word)):
+        top_area = max(overlapping_areas, key=lambda area: area.paint_order)
+        if top_area.paint_order > word.paint_order:
+            return True
+        if top_area.paint:
+            background = top_area.paint.rgb
+    return get_color_distance(word.style.color, background) <= MAX_CAMOUFLAGE_DISTANCE
+
+
+def _restyle_ocr_words(words: Sequence[Word], rendering: PageRendering) -> None:
+    if not words:
+        return
+    median_size = statistics.median(word.style.size for word in words)
+    is_serif = statistics.mode(word.style.family for word in words) is FontFamily.SERIF
+    for word in words:
+        paper = rendering.get_background_color(word.box.transform(get_reading_matrix(word.angle)))
+        is_body = 1 / MAX_OCR_SIZE_RATIO <= word.style.size / median_size <= MAX_OCR_SIZE_RATIO
+        word.scan_background = paper
+        word.style = Style(
+            family=FontFamily.SERIF if is_serif else FontFamily.SANS,
+            size=median_size if is_body else word.style.size,
+            color=BLACK if statistics.fmean(paper) >= MIN_LIGHT_PAPER_LEVEL else WHITE,
+        )

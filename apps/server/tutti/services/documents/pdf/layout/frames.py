@@ -1,0 +1,154 @@
+"""Widens each paragraph into the free space beside it. Thresholds are in ems."""
+
+from collections.abc import Sequence
+
+from tutti.services.documents.pdf.geometry import Box, HasBox, enclose_boxes
+from tutti.services.documents.pdf.layout.alignment import (
+    find_column_neighbors,
+    get_start_alignment,
+    infer_alignment,
+    is_justified,
+)
+from tutti.services.documents.pdf.layout.line_breaks import MIN_PROSE_WIDTH
+from tutti.services.documents.pdf.layout.model import Alignment, Frame, Paragraph
+from tutti.services.documents.pdf.layout.obstacles import Obstacle
+from tutti.services.documents.pdf.layout.surroundings import Surroundings
+
+OBSTACLE_CLEARANCE = 0.3
+TEXT_CLEARANCE = 0.8
+MAX_CELL_PADDING = 2.0
+MAX_COLUMN_INDENT = 4.0
+COLUMN_EDGE_TOLERANCE = 0.5
+MIN_COLUMN_LINE_COUNT = 3
+MAX_MULTILINE_GROWTH = 0.4
+# Text that starts next to the page margin may use this share of the margin.
+USABLE_MARGIN_SHARE = 0.4
+
+
+def build_frames(paragraphs: Sequence[Paragraph], page: Surroundings) -> list[Frame]:
+    neighbors = {paragraph: find_column_neighbors(paragraph, page) for paragraph in paragraphs}
+    alignments: dict[HasBox, Alignment] = {
+        paragraph: infer_alignment(paragraph, neighbors[paragraph], page)
+        for paragraph in paragraphs
+    }
+    frames = []
+    for paragraph in paragraphs:
+        alignment = alignments[paragraph]
+        is_flush = alignment is get_start_alignment(paragraph)
+        justified = is_flush and is_justified(paragraph, neighbors[paragraph])
+        room, is_cell = _measure_room(paragraph, alignments, page)
+        column = room if is_cell else _measure_column(paragraph, neighbors[paragraph], room)
+        if justified:
+            room = column = paragraph.box
+        elif not is_cell:
+            room = _limit_growth(paragraph, neighbors[paragraph], room, column)
+        box = _grow_box(paragraph.box, room, alignment)
+        frames.append(Frame(paragraph, alignment, justified, is_cell, box, column.clip_to(box)))
+    return frames
+
+
+def _measure_room(
+    paragraph: Paragraph, alignments: dict[HasBox, Alignment], page: Surroundings
+) -> tuple[Box, bool]:
+    """Return the free extent around `paragraph`, and whether rules enclose it on both sides."""
+    box, size = paragraph.box, paragraph.size
+    on_left, on_right = page.find_beside(box)
+    limits = _get_page_limits(paragraph, page)
+    left_room, right_room = box.left - limits.left, limits.right - box.right
+    if on_left:
+        is_contested = alignments.get(on_left) in (Alignment.LEFT, Alignment.CENTER)
+        gap = box.left - on_left.box.right - _get_clearance(on_left) * size
+        left_room = min(left_room, gap / 2 if is_contested else gap)
+    if on_right:
+        is_contested = alignments.get(on_right) in (Alignment.RIGHT, Alignment.CENTER)
+        gap = on_right.box.left - box.right - _get_clearance(on_right) * size
+        right_room = min(right_room, gap / 2 if is_contested else gap)
+    room = box._replace(left=box.left - max(0, left_room), right=box.right + max(0, right_room))
+    if cell := _find_cell_interior(paragraph, on_left, on_right):
+        return (room if alignments[paragraph] is Alignment.CENTER else cell), True
+    return room, False
+
+
+def _get_clearance(neighbor: HasBox) -> float:
+    return OBSTACLE_CLEARANCE if isinstance(neighbor, Obstacle) else TEXT_CLEARANCE
+
+
+def _get_page_limits(paragraph: Paragraph, page: Surroundings) -> Box:
+    area, box = page.text_area, paragraph.box
+    is_label = box.width < MIN_PROSE_WIDTH * paragraph.size and box.width < area.width / 2
+    if not is_label or min(box.left - area.left, area.right - box.right) > box.width / 2:
+        return area
+    if box.center_x < area.center_x:
+        return area._replace(
+            left=area.left - USABLE_MARGIN_SHARE * (area.left - page.page_box.left)
+        )
+    return area._replace(
+        right=area.right + USABLE_MARGIN_SHARE * (page.page_box.right - area.right)
+    )
+
+
+def _find_cell_interior(
+    paragraph: Paragraph, on_left: HasBox | None, on_right: HasBox | None
+) -> Box | None:
+    box = paragraph.box
+    if not (isinstance(on_left, Obstacle) and isinstance(on_right, Obstacle)):
+        return None
+    padding = min(box.left - on_left.box.right, on_right.box.left - box.right)
+    is_walled = min(on_left.box.height, on_right.box.height) >= box.height
+    is_pair = abs(on_left.box.height - on_right.box.height) <= paragraph.size
+    if not (is_walled and is_pair) or padding > MAX_CELL_PADDING * paragraph.size:
+        return None
+    return box._replace(left=on_left.box.right + padding, right=on_right.box.left - padding)
+
+
+def _measure_column(paragraph: Paragraph, neighbors: Sequence[Paragraph], room: Box) -> Box:
+    """Return the extent of the neighbours that start where `paragraph` does and fit its room."""
+    box, size = paragraph.box, paragraph.size
+    reach = room.expand(TEXT_CLEARANCE * size, 0)
+    members = [box]
+    for other in neighbors:
+        if paragraph.is_right_to_left:
+            indent, is_within_reach = other.box.right - box.right, other.box.left >= reach.left
+        else:
+            indent, is_within_reach = other.box.left - box.left, other.box.right <= reach.right
+        if abs(indent) <= MAX_COLUMN_INDENT * size and is_within_reach:
+            members.append(other.box)
+    return enclose_boxes(members).clip_to(room)
+
+
+def _is_running_text(paragraph: Paragraph) -> bool:
+    is_wide = paragraph.box.width >= MIN_PROSE_WIDTH * paragraph.size
+    return is_wide and len(paragraph.lines) >= MIN_COLUMN_LINE_COUNT
+
+
+def _limit_growth(
+    paragraph: Paragraph, neighbors: Sequence[Paragraph], room: Box, column: Box
+) -> Box:
+    """Keep text out of the gutter beside a column of running text."""
+    if _is_running_text(paragraph):
+        return column
+    box = paragraph.box
+    interior = box.expand(-COLUMN_EDGE_TOLERANCE * paragraph.size, 0)
+    columns = [
+        other.box
+        for other in neighbors
+        if _is_running_text(other)
+        if other.box.left <= interior.left and interior.right <= other.box.right
+    ]
+    if columns:
+        room = enclose_boxes([column, *columns]).clip_to(room)
+    if len(paragraph.lines) > 1:
+        room = enclose_boxes([column, box.expand(MAX_MULTILINE_GROWTH * box.width, 0)]).clip_to(
+            room
+        )
+    return room
+
+
+def _grow_box(box: Box, room: Box, alignment: Alignment) -> Box:
+    match alignment:
+        case Alignment.LEFT:
+            return box._replace(right=room.right)
+        case Alignment.RIGHT:
+            return box._replace(left=room.left)
+        case Alignment.CENTER:
+            return box.expand(min(box.left - room.left, room.right - box.right), 0)

@@ -1,0 +1,165 @@
+"""Lines, paragraphs and frames, in reading coordinates."""
+
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, field
+from enum import StrEnum
+from functools import cached_property
+
+from tutti.services.documents.pdf.characters import RIGHT_TO_LEFT
+from tutti.services.documents.pdf.extraction.words import ASCENT, DESCENT, Style, Word
+from tutti.services.documents.pdf.geometry import Box, enclose_boxes
+from tutti.services.documents.pdf.layout.vocabulary import is_prose
+
+DEFAULT_LINE_PITCH = 1.2
+MIN_RIGHT_TO_LEFT_SHARE = 0.3
+
+
+@dataclass(eq=False)
+class Line:
+    """Words on one baseline of one column or cell, from left to right.
+
+    `marker` is a bullet or list number before the text, and `leader` the dots after it.
+    """
+
+    words: Sequence[Word]
+    marker: Word | None = None
+    leader: Sequence[Word] = ()
+
+    @cached_property
+    def _main_words(self) -> Sequence[Word]:
+        return [word for word in self.words if is_prose(word)] or self.words
+
+    @cached_property
+    def style(self) -> Style:
+        return get_dominant_style(self._main_words)
+
+    @property
+    def size(self) -> float:
+        return self.style.size
+
+    @cached_property
+    def baseline(self) -> float:
+        baselines = [word.baseline for word in self._main_words if word.style == self.style]
+        return baselines[len(baselines) // 2]
+
+    @cached_property
+    def text_box(self) -> Box:
+        """The bounds without the marker and the leader."""
+        top, bottom = self.baseline - ASCENT * self.size, self.baseline + DESCENT * self.size
+        return Box(self.words[0].left, top, max(word.right for word in self.words), bottom)
+
+    @cached_property
+    def box(self) -> Box:
+        left, top, right, bottom = self.text_box
+        for word in self.attachments:
+            left, right = min(left, word.left), max(right, word.right)
+        return Box(left, top, right, bottom)
+
+    @property
+    def attachments(self) -> list[Word]:
+        return [self.marker, *self.leader] if self.marker else [*self.leader]
+
+    @cached_property
+    def has_prose(self) -> bool:
+        return any(is_prose(word) for word in self.words)
+
+    @cached_property
+    def is_right_to_left(self) -> bool:
+        text = "".join(word.text for word in self._main_words)
+        return len(RIGHT_TO_LEFT.findall(text)) > MIN_RIGHT_TO_LEFT_SHARE * len(text)
+
+    @property
+    def first_word(self) -> Word:
+        return self.words[-1 if self.is_right_to_left else 0]
+
+    @cached_property
+    def ending(self) -> str:
+        """The text of the last word in reading order."""
+        return self.words[0].text[::-1] if self.is_right_to_left else self.words[-1].text
+
+
+class Alignment(StrEnum):
+    LEFT = "left"
+    CENTER = "center"
+    RIGHT = "right"
+
+
+@dataclass(eq=False)
+class Paragraph:
+    """Lines that wrap within one rectangle. A paragraph cut by a column end is two of these."""
+
+    lines: Sequence[Line]
+
+    @cached_property
+    def box(self) -> Box:
+        boxes = [line.box for line in self.lines]
+        if not self.has_prose:
+            boxes += [word.ink_box for word in self.all_words if word.is_verbatim]
+        return enclose_boxes(boxes)
+
+    @cached_property
+    def style(self) -> Style:
+        if len(self.lines) == 1:
+            return self.lines[0].style
+        return get_dominant_style(word for line in self.lines for word in line.words)
+
+    @property
+    def size(self) -> float:
+        return self.style.size
+
+    @property
+    def angle(self) -> int:
+        return self.lines[0].words[0].angle
+
+    @property
+    def line_pitch(self) -> float:
+        """The distance between baselines, in ems."""
+        if len(self.lines) == 1:
+            return DEFAULT_LINE_PITCH
+        distance = self.lines[-1].baseline - self.lines[0].baseline
+        return distance / (len(self.lines) - 1) / self.size
+
+    @cached_property
+    def has_prose(self) -> bool:
+        return any(line.has_prose for line in self.lines)
+
+    @cached_property
+    def is_right_to_left(self) -> bool:
+        return 2 * sum(line.is_right_to_left for line in self.lines) >= len(self.lines)
+
+    @property
+    def all_words(self) -> list[Word]:
+        return [word for line in self.lines for word in (*line.words, *line.attachments)]
+
+
+@dataclass(eq=False)
+class Frame:
+    """Where a paragraph's translation may go.
+
+    `box` is the paragraph's box widened into free space. `column` is the extent that the paragraph
+    shares with its neighbours, whose far edge the text moves to when its direction changes.
+    """
+
+    paragraph: Paragraph
+    alignment: Alignment
+    is_justified: bool
+    is_in_cell: bool
+    box: Box
+    column: Box
+
+
+@dataclass(eq=False)
+class Stack:
+    """Frames that follow each other in a column, and may shift up and down within `box`."""
+
+    box: Box
+    frames: list[Frame] = field(default_factory=list)
+    is_vertically_centered: bool = False
+
+
+def get_dominant_style(words: Iterable[Word]) -> Style:
+    character_counts: Counter[Style] = Counter()
+    for word in words:
+        character_counts[word.style] += 0 if word.is_verbatim else len(word.text)
+    return max(character_counts, key=character_counts.__getitem__)

@@ -1,0 +1,79 @@
+"""Reduces graphics and form fields to the edges that text must not cross. Lengths are in points."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
+from typing import NamedTuple
+
+from tutti.services.documents.pdf.extraction.content import (
+    WHITE,
+    Graphic,
+    GraphicKind,
+    get_color_distance,
+)
+from tutti.services.documents.pdf.geometry import Box, BoxIndex, get_reading_matrix
+
+MAX_RULE_THICKNESS = 3.0
+MAX_SOLID_SIZE = 8.0
+MAX_UNSEEN_COLOR_DISTANCE = 2
+CONTAINMENT_TOLERANCE = 0.3
+
+
+class Obstacle(NamedTuple):
+    box: Box
+
+
+def select_visible_graphics(graphics: Sequence[Graphic]) -> list[Graphic]:
+    """Drop fills in their background's colour, such as the shading that Word adds to each line."""
+    backgrounds: BoxIndex[Graphic] = BoxIndex()
+    visible_graphics = []
+    for graphic in graphics:
+        if graphic.kind is GraphicKind.STROKE or _is_solid(graphic.box):
+            visible_graphics.append(graphic)
+        elif not _matches_background(graphic, backgrounds):
+            visible_graphics.append(graphic)
+            backgrounds.add_item(graphic)
+    return visible_graphics
+
+
+def rotate_graphics(graphics: Iterable[Graphic], angle: int) -> list[Graphic]:
+    matrix = get_reading_matrix(angle)
+    return [replace(graphic, box=graphic.box.transform(matrix)) for graphic in graphics]
+
+
+def build_obstacles(graphics: Iterable[Graphic]) -> BoxIndex[Obstacle]:
+    return BoxIndex(dict.fromkeys(edge for graphic in graphics for edge in _get_edges(graphic.box)))
+
+
+def remove_obstacles(obstacles: BoxIndex[Obstacle], graphics: Iterable[Graphic]) -> None:
+    for graphic in graphics:
+        for edge in _get_edges(graphic.box):
+            obstacles.discard_item(edge)
+
+
+def _get_edges(box: Box) -> list[Obstacle]:
+    """Text may lie inside a large graphic, so only its outline is an obstacle."""
+    if _is_solid(box):
+        return [Obstacle(box)]
+    left, top, right, bottom = box
+    return [
+        *(Obstacle(Box(left, y, right, y)) for y in (top, bottom)),
+        *(Obstacle(Box(x, top, x, bottom)) for x in (left, right)),
+    ]
+
+
+def _is_solid(box: Box) -> bool:
+    width, height = box.width, box.height
+    return min(width, height) <= MAX_RULE_THICKNESS or max(width, height) <= MAX_SOLID_SIZE
+
+
+def _matches_background(graphic: Graphic, backgrounds: BoxIndex[Graphic]) -> bool:
+    if graphic.kind is not GraphicKind.FILL or not graphic.paint:
+        return False
+    interior = graphic.box.expand(-CONTAINMENT_TOLERANCE, -CONTAINMENT_TOLERANCE)
+    background_color = WHITE
+    if underlying := backgrounds.find_overlapping(interior):
+        top_most = max(underlying, key=lambda other: other.paint_order)
+        if not top_most.paint or not top_most.box.contains(interior):
+            return False
+        background_color = top_most.paint.rgb
+    return get_color_distance(graphic.paint.rgb, background_color) <= MAX_UNSEEN_COLOR_DISTANCE

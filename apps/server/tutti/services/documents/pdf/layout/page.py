@@ -1,0 +1,89 @@
+"""Runs the layout steps on one page, once for each text angle."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import replace
+
+from tutti.services.documents.pdf.extraction.content import Graphic, GraphicKind, PageContent
+from tutti.services.documents.pdf.extraction.words import Word
+from tutti.services.documents.pdf.geometry import Box, BoxIndex, enclose_boxes, get_reading_matrix
+from tutti.services.documents.pdf.layout.cells import split_rows
+from tutti.services.documents.pdf.layout.decorations import LinkArea, apply_decorations
+from tutti.services.documents.pdf.layout.formulas import group_formulas
+from tutti.services.documents.pdf.layout.frames import build_frames
+from tutti.services.documents.pdf.layout.markers import attach_markers
+from tutti.services.documents.pdf.layout.model import Line, Stack
+from tutti.services.documents.pdf.layout.obstacles import (
+    Obstacle,
+    build_obstacles,
+    remove_obstacles,
+    rotate_graphics,
+    select_visible_graphics,
+)
+from tutti.services.documents.pdf.layout.paragraphs import build_paragraphs
+from tutti.services.documents.pdf.layout.rows import build_rows
+from tutti.services.documents.pdf.layout.stacks import build_stacks
+from tutti.services.documents.pdf.layout.surroundings import Surroundings
+from tutti.services.documents.pdf.objects import get_annotation_boxes
+
+
+def lay_out_page(words: Sequence[Word], content: PageContent) -> list[Stack]:
+    """Return the stacks of the paragraphs to translate, in reading order."""
+    words_by_angle: defaultdict[int, list[Word]] = defaultdict(list)
+    for word in words:
+        words_by_angle[word.angle].append(word)
+    field_boxes = get_annotation_boxes(content.stream.owner, "/Widget").values()
+    link_boxes = get_annotation_boxes(content.stream.owner, "/Link")
+    page_graphics = select_visible_graphics(content.graphics)
+    page_graphics += [Graphic(GraphicKind.FORM_FIELD, box) for box in field_boxes]
+    stacks = []
+    for angle, angle_words in words_by_angle.items():
+        matrix = get_reading_matrix(angle)
+        graphics = rotate_graphics(page_graphics, angle)
+        obstacles = build_obstacles(graphics)
+        links = BoxIndex(
+            LinkArea(box.transform(matrix), index) for index, box in link_boxes.items()
+        )
+        lines = _build_lines(angle_words, BoxIndex(graphics), links, obstacles)
+        stacks += _arrange_lines(lines, content.box.transform(matrix), obstacles)
+    return stacks
+
+
+def _build_lines(
+    words: Sequence[Word],
+    graphics: BoxIndex[Graphic],
+    links: BoxIndex[LinkArea],
+    obstacles: BoxIndex[Obstacle],
+) -> list[Line]:
+    """Graphics that become part of the text, such as underlines, leave `obstacles`."""
+    rows = [apply_decorations(row, graphics, links) for row in build_rows(words)]
+    remove_obstacles(obstacles, _get_own_graphics(rows))
+    lines = [
+        part for line in split_rows(rows, obstacles) for part in group_formulas(line, graphics)
+    ]
+    lines = attach_markers(lines, graphics, obstacles)
+    remove_obstacles(obstacles, _get_own_graphics(lines))
+    return lines
+
+
+def _get_own_graphics(lines: Sequence[Line]) -> set[Graphic]:
+    words = (word for line in lines for word in (*line.words, *line.attachments))
+    return {graphic for word in words for graphic in word.graphics}
+
+
+def _arrange_lines(
+    lines: Sequence[Line], page_box: Box, obstacles: BoxIndex[Obstacle]
+) -> list[Stack]:
+    page = Surroundings(page_box, _measure_text_area(lines, page_box), obstacles, BoxIndex(lines))
+    paragraphs = build_paragraphs(lines, page)
+    translated = [paragraph for paragraph in paragraphs if paragraph.has_prose]
+    untranslated = [paragraph for paragraph in paragraphs if not paragraph.has_prose]
+    frames = build_frames(translated, replace(page, texts=BoxIndex(paragraphs)))
+    return build_stacks(frames, replace(page, texts=BoxIndex([*frames, *untranslated])))
+
+
+def _measure_text_area(lines: Sequence[Line], page_box: Box) -> Box:
+    """Return the area within the page margins, taking the narrower margin for both sides."""
+    extent = enclose_boxes(line.box for line in lines)
+    margin = max(0, min(extent.left - page_box.left, page_box.right - extent.right))
+    return extent._replace(left=page_box.left + margin, right=page_box.right - margin)

@@ -1,0 +1,168 @@
+"""Joins words into rows, which may still span several cells. Thresholds are in ems."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
+from statistics import median
+
+from tutti.services.documents.pdf.extraction.words import MIN_SPACE_WIDTH, Word, join_words
+from tutti.services.documents.pdf.geometry import BoxIndex
+from tutti.services.documents.pdf.layout.model import Line
+from tutti.services.documents.pdf.layout.vocabulary import is_function_name, is_prose, is_symbolic
+
+MAX_WORD_GAP = 3.0
+MAX_SCRIPT_OFFSET = 0.55
+MAX_SIZE_RATIO = 2.2
+MAX_FORMULA_PART_DISTANCE = 0.6
+FORMULA_LOOKBACK_WORD_COUNT = 12
+MAX_FRAGMENT_GAP = 0.6
+MAX_FRAGMENT_OFFSET = 0.45
+MAX_SHADOW_OFFSET = 0.15
+MIN_DROP_CAP_RATIO = 1.8
+MIN_TRACKED_LETTER_COUNT = 4
+MIN_TRACKED_LETTER_SHARE = 0.7
+MAX_TRACKING = 0.6
+
+
+def build_rows(words: Sequence[Word]) -> list[Line]:
+    """`words` share one angle and are in painting order."""
+    chains: list[_Chain] = []
+    for word in _shrink_drop_caps(words):
+        if chains and chains[-1].accepts_word(word):
+            chains[-1].add_word(word)
+        else:
+            chains.append(_Chain(word))
+    fragments = [Line(sorted(chain.words, key=_get_left)) for chain in chains]
+    return [
+        Line(_join_tracked_letters(_drop_shadows(sorted(row_words, key=_get_left))))
+        for row_words in _merge_fragments(fragments)
+    ]
+
+
+def _get_left(word: Word) -> float:
+    return word.left
+
+
+def _is_running_text(word: Word) -> bool:
+    return is_prose(word) and not is_function_name(word)
+
+
+class _Chain:
+    """Consecutively painted words of one row. `_anchor` is the word that defines the baseline."""
+
+    def __init__(self, word: Word) -> None:
+        self.words = [word]
+        self._anchor = word
+        self._left, self._right = word.left, word.right
+
+    def add_word(self, word: Word) -> None:
+        self.words.append(word)
+        self._left, self._right = min(self._left, word.left), max(self._right, word.right)
+        growth = word.style.size - self._anchor.style.size
+        if (growth >= 0 and is_prose(word)) or (growth > 0 and not is_prose(self._anchor)):
+            self._anchor = word
+
+    def accepts_word(self, word: Word) -> bool:
+        smaller_size, size = sorted((word.style.size, self._anchor.style.size))
+        gap = max(word.left - self._right, self._left - word.right)
+        if gap > MAX_WORD_GAP * size or size > MAX_SIZE_RATIO * smaller_size:
+            return False
+        is_on_baseline = abs(word.baseline - self._anchor.baseline) <= MAX_SCRIPT_OFFSET * size
+        return is_on_baseline or self._continues_formula(word, size)
+
+    def _continues_formula(self, word: Word, size: float) -> bool:
+        """Return whether the word is a stacked part of a formula, or the text that follows one."""
+        recent_words = self.words[-FORMULA_LOOKBACK_WORD_COUNT:]
+        is_small = word.style.size < size and not is_prose(word)
+        if not (is_small or any(map(is_symbolic, (word, *recent_words)))):
+            return False
+        if _is_running_text(word) and word.style.size == size:
+            if _is_running_text(self._anchor) or word.left < self._right:
+                return False
+        elif _is_running_text(self._anchor) and word.right <= self._anchor.right:
+            return False
+        distance = MAX_FORMULA_PART_DISTANCE * size
+        reach = word.ink_box.expand(distance, distance)
+        return any(reach.overlaps(other.ink_box) for other in recent_words)
+
+
+def _merge_fragments(fragments: Sequence[Line]) -> list[list[Word]]:
+    """Unite touching fragments of a row that was not painted in one pass."""
+    index = BoxIndex(fragments)
+    visited: set[Line] = set()
+    rows = []
+    for first in fragments:
+        if first in visited:
+            continue
+        visited.add(first)
+        members = [first]
+        for member in members:
+            for other in index.find_overlapping(member.box.expand(member.size, 0)):
+                if other not in visited and _share_row(member, other):
+                    visited.add(other)
+                    members.append(other)
+        rows.append([word for member in members for word in member.words])
+    return rows
+
+
+def _share_row(first: Line, second: Line) -> bool:
+    smaller_size, size = sorted((first.size, second.size))
+    gap = max(second.box.left - first.box.right, first.box.left - second.box.right)
+    return (
+        gap <= MAX_FRAGMENT_GAP * smaller_size
+        and size <= MAX_SIZE_RATIO * smaller_size
+        and abs(first.baseline - second.baseline) <= MAX_FRAGMENT_OFFSET * smaller_size
+    )
+
+
+def _shrink_drop_caps(words: Sequence[Word]) -> list[Word]:
+    """Give a drop cap the style and baseline of the word that it begins."""
+    result = list(words)
+    for index, (cap, word) in enumerate(pairwise(words)):
+        size = word.style.size
+        if (
+            cap.style.size >= MIN_DROP_CAP_RATIO * size
+            and len(cap.text) == 1
+            and cap.text.isupper()
+            and abs(word.left - cap.right) <= size
+            and size <= cap.baseline - word.baseline <= cap.style.size
+        ):
+            result[index] = replace(cap, style=word.style, baseline=word.baseline, right=word.left)
+    return result
+
+
+def _drop_shadows(words: Sequence[Word]) -> list[Word]:
+    """Keep one copy of a word that is painted twice for a shadow, an outline or false bold."""
+    result = [words[0]]
+    for word in words[1:]:
+        previous = result[-1]
+        max_offset = min(MAX_SHADOW_OFFSET * word.style.size, (word.right - word.left) / 2)
+        offset = max(word.left - previous.left, abs(word.baseline - previous.baseline))
+        if word.text == previous.text and offset <= max_offset:
+            top_copy = word if word.paint_order > previous.paint_order else previous
+            result[-1] = replace(top_copy, glyphs=[*previous.glyphs, *word.glyphs])
+            for glyph in word.glyphs:
+                glyph.text = ""
+        else:
+            result.append(word)
+    return result
+
+
+def _join_tracked_letters(words: list[Word]) -> list[Word]:
+    """Rebuild the words of a row that is letter-spaced or painted backwards, glyph by glyph."""
+    letter_count = sum(
+        len(word.text) == 1 and word.text.isalpha() and not is_symbolic(word) for word in words
+    )
+    if letter_count < max(MIN_TRACKED_LETTER_COUNT, MIN_TRACKED_LETTER_SHARE * len(words)):
+        return words
+    gaps = [(word.left - previous.right) / word.style.size for previous, word in pairwise(words)]
+    tracking = median(gaps)
+    if tracking > MAX_TRACKING:
+        return words
+    groups = [[words[0]]]
+    for word, gap in zip(words[1:], gaps, strict=True):
+        is_spaced = word.follows_space and gap >= MIN_SPACE_WIDTH
+        if is_spaced or gap >= tracking + MIN_SPACE_WIDTH or word.style != groups[-1][0].style:
+            groups.append([])
+        groups[-1].append(word)
+    return [join_words(group) for group in groups]

@@ -1,0 +1,188 @@
+"""Rewrites content streams without the glyphs and paths that are marked as removed.
+
+Every other operator is kept as it is. Fonts and XObjects that are no longer used leave the
+resources, so the saved file holds no copy of the removed text.
+"""
+
+import zlib
+from collections import Counter
+
+import pikepdf
+from pikepdf import Array, ContentStreamInstruction, Dictionary, Name, Object, Operator, Pdf, String
+
+from tutti.services.documents.pdf.extraction.content import (
+    ContentStream,
+    Instruction,
+    PageContent,
+    TextRun,
+    get_operands,
+)
+from tutti.services.documents.pdf.extraction.fonts import Font
+from tutti.services.documents.pdf.extraction.glyphs import get_text_space_scale
+from tutti.services.documents.pdf.objects import copy_without, get_dictionary
+
+OVERLAY_NAME = Name("/Translation")
+
+_CLOSING_OPERATORS = {"BT": "ET", "BMC": "EMC", "BDC": "EMC", "q": "Q"}
+_SOURCE_TEXT_KEYS = ("/ActualText", "/Alt", "/E", "/Lang")
+_ENCODING_KEYS = ("/Length", "/Filter", "/DecodeParms")
+
+
+class TextRemover:
+    def __init__(self, pdf: Pdf) -> None:
+        self._pdf = pdf
+        self._rewritten_forms: dict[tuple[tuple[int, int], bytes, bytes], Object] = {}
+
+    def rewrite_page(self, content: PageContent) -> None:
+        """Rewrite the page, and make it draw the XObject OVERLAY_NAME last."""
+        used_fonts = {run.font for run in content.text_runs if _keeps_glyphs(run)}
+        data, resources = self._rewrite_stream(content.stream, used_fonts)
+        page = content.stream.owner
+        page.Contents = self._create_stream(b"q\n%b\nQ %b Do" % (data, OVERLAY_NAME.unparse()))
+        page.Resources = resources
+
+    def _rewrite_stream(
+        self, stream: ContentStream, used_fonts: set[Font]
+    ) -> tuple[bytes, Dictionary]:
+        forms = {
+            index: self._rewrite_form(form, used_fonts) for index, form in stream.forms.items()
+        }
+        rewriter = _StreamRewriter(stream, used_fonts, forms)
+        data = pikepdf.unparse_content_stream(rewriter.rewrite_instructions())
+        return data, rewriter.build_resources()
+
+    def _rewrite_form(self, form: ContentStream, used_fonts: set[Font]) -> Object:
+        """Return a copy, because each use of a shared form may lose different text."""
+        is_unchanged = not (form.text_runs or form.forms) and not any(
+            path.is_removed for path in form.paths.values()
+        )
+        if is_unchanged and "/Resources" in form.owner:
+            return form.owner
+        data, resources = self._rewrite_stream(form, used_fonts)
+        key = (form.owner.objgen, data, resources.unparse())
+        if key not in self._rewritten_forms:
+            copy = self._rewritten_forms[key] = self._create_stream(data)
+            for name, value in copy_without(form.owner, (*_ENCODING_KEYS, "/PieceInfo")).items():
+                copy[name] = value
+            copy.Resources = resources
+        return self._rewritten_forms[key]
+
+    def _create_stream(self, data: bytes) -> Object:
+        """Compress here, so that it is not done again for each target."""
+        return self._pdf.make_stream(zlib.compress(data), Filter=Name.FlateDecode)
+
+
+class _StreamRewriter:
+    def __init__(
+        self, stream: ContentStream, used_fonts: set[Font], forms: dict[int, Object]
+    ) -> None:
+        self._stream = stream
+        self._used_fonts = used_fonts
+        self._forms = forms
+        self._fonts = Dictionary()
+        self._xobjects = Dictionary()
+        self._text_offset = 0.0
+
+    def rewrite_instructions(self) -> list[Instruction]:
+        """Also balance the paired operators, so that no state leaks into the overlay."""
+        result: list[Instruction] = []
+        open_counts = Counter(dict.fromkeys(_CLOSING_OPERATORS.values(), 0))
+        for index, operator in enumerate(self._stream.operators):
+            if operator in _CLOSING_OPERATORS:
+                open_counts[_CLOSING_OPERATORS[operator]] += 1
+            elif operator in open_counts:
+                if not open_counts[operator]:
+                    continue
+                open_counts[operator] -= 1
+            result += self._rewrite_instruction(index, operator)
+        return result + [_create_instruction(operator) for operator in open_counts.elements()]
+
+    def build_resources(self) -> Dictionary:
+        resources = copy_without(self._stream.resources, ())
+        resources.Font, resources.XObject = self._fonts, self._xobjects
+        return resources
+
+    def _rewrite_instruction(self, index: int, operator: str) -> list[Instruction]:
+        stream, instruction = self._stream, self._stream.instructions[index]
+        if run := stream.text_runs.get(index):
+            return self._rewrite_text(run, operator, instruction)
+        if font := stream.fonts.get(index):
+            return self._keep_font(instruction) if font in self._used_fonts else []
+        if (path := stream.paths.get(index)) and path.is_removed:
+            return [_create_instruction("n")]
+        if operator == "Do":
+            return self._rewrite_xobject(index, instruction)
+        if operator == "BDC":
+            return [self._remove_actual_text(instruction)]
+        return [instruction]
+
+    def _find_resource(self, category: str, name: object) -> Object | None:
+        resources = get_dictionary(self._stream.resources, category)
+        resource = resources.get(name) if isinstance(name, Name) else None
+        return resource if isinstance(resource, Object) else None
+
+    def _keep_font(self, instruction: Instruction) -> list[Instruction]:
+        name = Name(instruction.operands[0])
+        if (font := self._find_resource("/Font", name)) is not None:
+            self._fonts[name] = font
+        return [instruction]
+
+    def _rewrite_xobject(self, index: int, instruction: Instruction) -> list[Instruction]:
+        original = self._find_resource("/XObject", next(iter(get_operands(instruction)), None))
+        xobject = self._forms.get(index, original)
+        if xobject is None:
+            return []
+        name = Name(f"/X{xobject.objgen[0]}")
+        self._xobjects[name] = xobject
+        return [_create_instruction("Do", name)]
+
+    def _remove_actual_text(self, instruction: Instruction) -> Instruction:
+        match get_operands(instruction):
+            case [tag, operand]:
+                properties = self._find_resource("/Properties", operand) or operand
+                if isinstance(properties, Dictionary) and properties.keys() & {*_SOURCE_TEXT_KEYS}:
+                    return _create_instruction(
+                        "BDC", tag, copy_without(properties, _SOURCE_TEXT_KEYS)
+                    )
+        return instruction
+
+    def _rewrite_text(
+        self, run: TextRun, operator: str, instruction: Instruction
+    ) -> list[Instruction]:
+        if run.starts_line:
+            self._text_offset = 0
+        keeps_glyphs = _keeps_glyphs(run)
+        is_intact = keeps_glyphs and not any(glyph.is_removed for glyph in run.glyphs)
+        if is_intact and self._text_offset == run.start_offset:
+            self._text_offset = run.end_offset
+            return [instruction]
+        result: list[Instruction] = []
+        if operator == '"':
+            result.append(_create_instruction("Tw", run.state.word_spacing))
+            result.append(_create_instruction("Tc", run.state.character_spacing))
+        if operator in ("'", '"'):
+            result.append(_create_instruction("T*"))
+        if keeps_glyphs:
+            result.append(self._show_remaining_glyphs(run))
+        return result
+
+    def _show_remaining_glyphs(self, run: TextRun) -> Instruction:
+        """Return a TJ whose adjustments replace the advances of the removed glyphs."""
+        items: list[float | Object] = []
+        for glyph in run.glyphs:
+            if glyph.is_removed:
+                continue
+            distance = self._text_offset - glyph.offset
+            if adjustment := round(1000 * distance / get_text_space_scale(run), 2):
+                items.append(adjustment)
+            items.append(String(glyph.code))
+            self._text_offset = glyph.offset + glyph.advance
+        return _create_instruction("TJ", Array(items))
+
+
+def _keeps_glyphs(run: TextRun) -> bool:
+    return get_text_space_scale(run) != 0 and not all(glyph.is_removed for glyph in run.glyphs)
+
+
+def _create_instruction(operator: str, *operands: Object | float) -> Instruction:
+    return ContentStreamInstruction(operands, Operator(operator))

@@ -1,0 +1,59 @@
+"""Runs Typst on overlay.typ."""
+
+import re
+from functools import cache
+from pathlib import Path
+
+import typst
+
+from tutti.core.document_errors import DocumentError, DocumentErrorCode
+from tutti.services.documents.pdf.characters import UNREADABLE
+
+TEMPLATE_PATH = Path(__file__).with_name("overlay.typ")
+# More distinct characters without a glyph mean that a whole font is missing.
+MAX_REPLACED_CHARACTER_COUNT = 8
+
+_MISSING_GLYPH_ERROR = re.compile(r'the text `"(.+?)"` could not be displayed')
+_ESCAPED_CHARACTER = re.compile(r"\\u\{([0-9a-f]+)\}")
+
+
+@cache
+def load_fonts() -> typst.Fonts:
+    return typst.Fonts()
+
+
+def compile_overlay(overlay_json: str) -> bytes:
+    """Return the overlay PDF. A stray character that no font has becomes U+FFFD."""
+    replaced_characters: set[str] = set()
+    while True:
+        try:
+            return _run_typst(overlay_json)
+        except typst.TypstError as error:
+            missing_characters = _find_missing_characters(error.diagnostic) - replaced_characters
+        # Raised outside the handler, because Typst's diagnostics quote the document's text.
+        if not missing_characters:
+            raise DocumentError(DocumentErrorCode.INTERNAL_ERROR, "Typst rejected the overlay")
+        replaced_characters |= missing_characters
+        if len(replaced_characters) > MAX_REPLACED_CHARACTER_COUNT:
+            detail = f"no installed font has {len(replaced_characters)} of the characters"
+            raise DocumentError(DocumentErrorCode.MISSING_FONT, detail)
+        overlay_json = overlay_json.translate(
+            dict.fromkeys(map(ord, missing_characters), UNREADABLE)
+        )
+
+
+def _run_typst(overlay_json: str) -> bytes:
+    # Typst draws a missing glyph as a box, unless it has to conform to PDF/A.
+    return typst.compile(
+        TEMPLATE_PATH,
+        font_paths=load_fonts(),
+        sys_inputs={"overlay": overlay_json},
+        pdf_standards=["a-2b"],
+        pdf_tags=False,
+    )
+
+
+def _find_missing_characters(diagnostic: str) -> set[str]:
+    escaped_text = "".join(_MISSING_GLYPH_ERROR.findall(diagnostic))
+    text = _ESCAPED_CHARACTER.sub(lambda match: chr(int(match[1], 16)), escaped_text)
+    return {character for character in text if not character.isascii()}
