@@ -10,7 +10,9 @@ interface ConfirmationProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** Called at once for either answer. It must set `visible` to false. */
+  /** A third answer, called like `onConfirm`. */
+  alternative?: { label: string; onPress: () => void };
+  /** Called at once for every answer. It must set `visible` to false. */
   onClose: () => void;
   /** Called after the sheet has left the screen, so it may navigate or open another sheet. */
   onConfirm: () => void;
@@ -23,6 +25,7 @@ export function Confirmation({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  alternative,
   onClose,
   onConfirm,
 }: ConfirmationProps) {
@@ -37,6 +40,13 @@ export function Confirmation({
         variant={isDestructive ? 'destructive' : 'primary'}
         onPress={() => closeThenRun(onConfirm)}
       />
+      {alternative && (
+        <Button
+          label={alternative.label}
+          variant="secondary"
+          onPress={() => closeThenRun(alternative.onPress)}
+        />
+      )}
       <Button label={cancelLabel} variant="plain" onPress={onClose} />
     </Sheet>
   );

@@ -15,19 +15,22 @@ export function getDirectionStyle(languageCode: string) {
     : ({ writingDirection: 'ltr', textAlign: 'left' } as const);
 }
 
+/** Android ignores `writingDirection` and uses each paragraph's first strong character. */
+export function addDirectionMarks(text: string, languageCode: string): string {
+  return isRightToLeft(languageCode)
+    ? text.replace(LINE_START_WITHOUT_RTL_LETTER, RIGHT_TO_LEFT_MARK)
+    : text;
+}
+
 /** Text whose direction and screen-reader voice follow `languageCode`. */
 export function LanguageText({ languageCode, children, style, ...textProps }: LanguageTextProps) {
-  // Android ignores writingDirection and uses each paragraph's first strong character.
-  const text = isRightToLeft(languageCode)
-    ? children.replace(LINE_START_WITHOUT_RTL_LETTER, RIGHT_TO_LEFT_MARK)
-    : children;
   return (
     <AppText
       accessibilityLanguage={languageCode}
       style={[getDirectionStyle(languageCode), style]}
       {...textProps}
     >
-      {text}
+      {addDirectionMarks(children, languageCode)}
     </AppText>
   );
 }

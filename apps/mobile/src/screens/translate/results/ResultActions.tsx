@@ -1,0 +1,87 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import type { TranslationResult } from '../../../api/types';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { Touchable } from '../../../components/Touchable';
+import { copyText, shareText } from '../../../stores/textActions';
+import { useTranslationStore } from '../../../stores/translationStore';
+import { iconSize, spacing, useTheme } from '../../../theme';
+import { formatCount } from '../../../utils/formatting';
+import { playLightHaptic } from '../../../utils/haptics';
+import { hasFailure } from '../../../utils/jobResults';
+import { getLanguageName } from '../../../utils/languages';
+import { SpeakButton } from '../../voice/SpeakButton';
+
+interface EnginesToggleProps {
+  result: TranslationResult;
+  areEnginesShown: boolean;
+  onToggleEngines: () => void;
+}
+
+interface ResultActionsProps extends EnginesToggleProps {
+  isFavourite: boolean;
+}
+
+function toggleFavourite(): void {
+  playLightHaptic();
+  void useTranslationStore.getState().toggleFavourite();
+}
+
+export function ResultActions({ isFavourite, ...toggleProps }: ResultActionsProps) {
+  const { id, targetLang, combinedText, engineOutputs } = toggleProps.result;
+  const languageName = getLanguageName(targetLang);
+  return (
+    <View style={styles.row}>
+      <SpeakButton id={id} text={combinedText} languageCode={targetLang} />
+      <IconButton
+        icon={Copy}
+        label={`Copy ${languageName}`}
+        onPress={() => copyText(combinedText, `${languageName} copied`)}
+      />
+      <IconButton
+        icon={Share}
+        label={`Share ${languageName}`}
+        onPress={() => shareText(combinedText)}
+      />
+      <IconButton
+        icon={Star}
+        label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
+        color={isFavourite ? 'star' : 'secondaryText'}
+        isFilled={isFavourite}
+        onPress={toggleFavourite}
+      />
+      {engineOutputs.length > 0 && <EnginesToggle {...toggleProps} />}
+    </View>
+  );
+}
+
+function EnginesToggle({ result, areEnginesShown, onToggleEngines }: EnginesToggleProps) {
+  const { colors } = useTheme();
+  const Chevron = areEnginesShown ? ChevronUp : ChevronDown;
+  const label = formatCount(result.engineOutputs.length, 'engine');
+  const hasFailedEngine = hasFailure(result);
+  return (
+    <Touchable
+      aria-label={`${label} for ${getLanguageName(result.targetLang)}${hasFailedEngine ? ', with an error' : ''}`}
+      aria-expanded={areEnginesShown}
+      onPress={onToggleEngines}
+      style={styles.toggle}
+    >
+      {hasFailedEngine ? <TriangleAlert size={13} color={colors.warning} /> : null}
+      <AppText variant="secondary">{label}</AppText>
+      <Chevron size={iconSize.chip} color={colors.secondaryText} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: -spacing.md },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+});

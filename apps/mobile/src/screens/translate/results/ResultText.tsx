@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { LanguageText } from '../../../components/LanguageText';
+import { Touchable } from '../../../components/Touchable';
+import { getTextVariant } from '../textSize';
+
+const COLLAPSED_LINE_COUNT = 8;
+const MAX_UNCOLLAPSED_LENGTH = 600;
+const MAX_UNCOLLAPSED_LINE_COUNT = 14;
+
+interface ResultTextProps {
+  text: string;
+  languageCode: string;
+  isDraft?: boolean;
+}
+
+/** A long text starts collapsed, so that the card's actions and the next card stay in reach. */
+export function ResultText({ text, languageCode, isDraft = false }: ResultTextProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLong =
+    text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > MAX_UNCOLLAPSED_LINE_COUNT;
+  const isCollapsed = isLong && !isExpanded;
+  return (
+    <>
+      <LanguageText
+        testID={isDraft ? 'draft-text' : 'result-text'}
+        languageCode={languageCode}
+        variant={getTextVariant(text)}
+        color={isDraft ? 'secondaryText' : 'text'}
+        // Android does not truncate selectable text.
+        selectable={!isDraft && !isCollapsed}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+      >
+        {text}
+      </LanguageText>
+      {isLong && (
+        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+          <AppText variant="label" color="accent">
+            {isExpanded ? 'Show less' : 'Show all'}
+          </AppText>
+        </Touchable>
+      )}
+    </>
+  );
+}

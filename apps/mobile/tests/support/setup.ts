@@ -1,0 +1,18 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
+jest.mock('zustand', () => jest.requireActual('./zustandMock'));
+
+configure({ asyncUtilTimeout: 10_000 });
