@@ -1,18 +1,16 @@
 """Runs SeaweedFS on loopback as a real S3 server."""
 
 import json
-import socket
-import subprocess
-from contextlib import ExitStack, contextmanager
+from contextlib import contextmanager
 
 from obstore.store import S3Store
 from tenacity import retry, stop_after_delay, wait_fixed
 
+from dev.processes import LOOPBACK, START_TIMEOUT_SECONDS, find_free_port, run_process
 from tutti.core.storage_settings import S3Settings
 
 BUCKET = "tutti-test"
 CREDENTIALS = {"access_key_id": "test-access-key", "secret_access_key": "test-secret-key"}
-STARTUP_TIMEOUT_SECONDS = 90
 PORT_OPTIONS = [
     f"-{component}.{option}"
     for component in ("s3", "master", "volume", "filer")
@@ -22,31 +20,20 @@ PORT_OPTIONS = [
 
 @contextmanager
 def run_seaweedfs(data_directory):
-    ports = dict(zip(PORT_OPTIONS, find_free_ports(len(PORT_OPTIONS)), strict=True))
-    write_identity_config(data_directory / "s3.json")
+    ports = {option: find_free_port() for option in PORT_OPTIONS}
+    config_path = data_directory / "s3.json"
+    write_identity_config(config_path)
     command = [
-        *("weed", "server", "-dir=.", "-ip=127.0.0.1", "-ip.bind=127.0.0.1"),
-        *("-master.peers=none", "-master.telemetry=false"),
-        *("-master.volumeSizeLimitMB=64", "-volume.max=20", "-volume.minFreeSpace=0"),
-        *("-s3", "-s3.config=s3.json", "-s3.port.iceberg=0"),
-        *("-s3.localSocket=s3.sock", "-filer.localSocket=filer.sock"),
+        *("weed", "server", f"-dir={data_directory}", f"-ip={LOOPBACK}", f"-ip.bind={LOOPBACK}"),
+        *("-master.peers=none", "-master.telemetry=false", "-master.volumeSizeLimitMB=64"),
+        *("-volume.max=20", "-volume.minFreeSpace=0"),
+        *("-s3", f"-s3.config={config_path}", "-s3.port.iceberg=0"),
         *(f"{option}={port}" for option, port in ports.items()),
     ]
-    endpoint_url = f"http://127.0.0.1:{ports['-s3.port']}"
-    with subprocess.Popen(command, cwd=data_directory) as process:
-        try:
-            wait_until_writable(endpoint_url)
-            yield S3Settings(endpoint_url=endpoint_url, bucket=BUCKET, **CREDENTIALS)
-        finally:
-            process.kill()
-
-
-def find_free_ports(port_count):
-    with ExitStack() as stack:
-        listeners = [
-            stack.enter_context(socket.create_server(("127.0.0.1", 0))) for _ in range(port_count)
-        ]
-        return [listener.getsockname()[1] for listener in listeners]
+    endpoint_url = f"http://{LOOPBACK}:{ports['-s3.port']}"
+    with run_process(command):
+        wait_until_writable(endpoint_url)
+        yield S3Settings(endpoint_url=endpoint_url, bucket=BUCKET, **CREDENTIALS)
 
 
 def write_identity_config(path):
@@ -58,7 +45,7 @@ def write_identity_config(path):
     path.write_text(json.dumps({"identities": [identity]}))
 
 
-@retry(stop=stop_after_delay(STARTUP_TIMEOUT_SECONDS), wait=wait_fixed(0.2), reraise=True)
+@retry(stop=stop_after_delay(START_TIMEOUT_SECONDS), wait=wait_fixed(0.2), reraise=True)
 def wait_until_writable(endpoint_url):
     """SeaweedFS creates the bucket on an administrator's first write."""
     store = S3Store(

@@ -4,6 +4,7 @@ import logging
 
 from celery import Celery
 from celery.schedules import crontab
+from celery.signals import worker_process_init
 
 from tutti.core.worker_settings import WorkerSettings
 from tutti.services.context import Dependencies
@@ -44,7 +45,9 @@ def create_worker_app(dependencies: Dependencies, worker_settings: WorkerSetting
         beat_scheduler="celery.beat:Scheduler",
         beat_schedule=_create_schedule(worker_settings.recovery_interval_seconds),
     )
-    _register_tasks(app, TaskRuntime(dependencies, worker_settings, queue))
+    runtime = TaskRuntime(dependencies, worker_settings, queue)
+    worker_process_init.connect(runtime.limit_process_memory)
+    _register_tasks(app, runtime)
     for logger_name in VERBOSE_LOGGER_NAMES:
         logging.getLogger(logger_name).setLevel(logging.WARNING)
     return app

@@ -43,7 +43,6 @@ class TaskRuntime:
             ) as context:
                 await task(context, *arguments)
 
-        limit_memory(self.worker_settings.memory_limit_mebibytes * MEBIBYTE)
         try:
             asyncio.run(run_in_context())
         except UnresponsiveThreadError:
@@ -54,8 +53,8 @@ class TaskRuntime:
             # Celery would log the exception's message, which can quote user text.
             logger.exception("Task %s failed", task.__name__)
 
-
-def limit_memory(limit_bytes: int) -> None:
-    """Make allocations fail past limit_bytes. Only Linux applies RLIMIT_DATA to mapped memory."""
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_DATA, (limit_bytes, limit_bytes))
+    def limit_process_memory(self, **_: object) -> None:
+        """Make allocations fail past the limit. Only Linux applies RLIMIT_DATA to mapped memory."""
+        if sys.platform == "linux":
+            limit_bytes = self.worker_settings.memory_limit_mebibytes * MEBIBYTE
+            resource.setrlimit(resource.RLIMIT_DATA, (limit_bytes, limit_bytes))

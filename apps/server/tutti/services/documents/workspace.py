@@ -48,9 +48,9 @@ class Workspace:
         return await self.run_blocking(lambda: self._exit_stack.enter_context(context_manager))
 
     async def aclose(self) -> None:
+        close_future = asyncio.wrap_future(self._executor.submit(self._exit_stack.close))
         try:
-            async with asyncio.timeout(THREAD_STOP_TIMEOUT_SECONDS):
-                await self.run_blocking(self._exit_stack.close)
+            await asyncio.wait_for(close_future, THREAD_STOP_TIMEOUT_SECONDS)
         except TimeoutError:
             raise UnresponsiveThreadError from None
         finally:
