@@ -19,6 +19,14 @@ class Wording:
 Phrase = dict[str, list[Wording]]
 
 
+def load_phrases() -> list[Phrase]:
+    document = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
+    return [
+        {code: [Wording(*line.split(" | ")) for line in lines] for code, lines in entry.items()}
+        for entry in document["phrases"]
+    ]
+
+
 def _normalize_text(text: str) -> str:
     return text.strip(_OUTER_PUNCTUATION).replace("’", "'").casefold()
 
@@ -26,11 +34,7 @@ def _normalize_text(text: str) -> str:
 def _load_index() -> dict[str, dict[str, Phrase]]:
     """Return the phrases by normalized text, then by the code of that text's language."""
     index: dict[str, dict[str, Phrase]] = {}
-    document = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
-    for entry in document["phrases"]:
-        phrase = {
-            code: [Wording(*line.split(" | ")) for line in lines] for code, lines in entry.items()
-        }
+    for phrase in load_phrases():
         for code, wordings in phrase.items():
             for wording in wordings:
                 index.setdefault(_normalize_text(wording.text), {}).setdefault(code, phrase)

@@ -15,7 +15,7 @@ from dev.stub.alphabets import (
     Alphabet,
 )
 from tutti.core.languages import Language
-from tutti.services.translation.protected_tokens import PROTECTED_TOKEN_PATTERN
+from tutti.services.translation.protected_tokens import split_protected_tokens
 from tutti.services.translation.scripts import SCRIPTS_WITHOUT_SPACES, build_character_class
 
 _VOWELS = "aeiou"
@@ -34,6 +34,7 @@ _IDEOGRAPH_PATTERN = regex.compile(r"\p{Han}")
 _SYLLABLE_PATTERN = regex.compile(f"[{build_character_class('Jpan', 'Kore', 'Ethi', 'Cans')}]")
 
 
+@lru_cache(maxsize=1_024)
 def pseudo_translate(text: str, target: Language) -> str:
     """Map every letter into the script of `target`, at the length of a typical translation.
 
@@ -45,7 +46,7 @@ def pseudo_translate(text: str, target: Language) -> str:
         word = _translate_word(match["word"], target.code, target.script)
         return word if match["separator"] is None else word + word_separator
 
-    parts = PROTECTED_TOKEN_PATTERN.split(text)
+    parts = split_protected_tokens(text)
     parts[::2] = [_WORD_PATTERN.sub(replace_word, part) for part in parts[::2]]
     return "".join(parts)
 

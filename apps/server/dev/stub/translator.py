@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping
+from functools import lru_cache
 
 from dev.stub.phrasebook import Wording, find_wordings
 from dev.stub.pseudo_translation import pseudo_translate
@@ -27,7 +28,12 @@ def select_wording(
 
 def translate_with_glossary(text: str, target: Language, glossary: Mapping[str, str]) -> str:
     """Pseudo-translate `text`, with each glossary term replaced by its required translation."""
-    translations = {term.lower(): required for term, required in glossary.items()}
+    return _translate_with_terms(text, target, tuple(glossary.items()))
+
+
+@lru_cache(maxsize=64)
+def _translate_with_terms(text: str, target: Language, items: tuple[tuple[str, str], ...]) -> str:
+    translations = {term.lower(): required for term, required in items}
     terms = "|".join(map(re.escape, sorted(translations, key=len, reverse=True)))
     pattern = rf"{PROTECTED_TOKEN_PATTERN.pattern}|(?<![A-Za-z])(?i:{terms})(?![A-Za-z])"
     parts: list[str] = []

@@ -1,18 +1,18 @@
 """Splits texts and groups segments to fit a vendor's request size."""
 
-from collections.abc import Callable, Iterator, Mapping, Sequence
+from bisect import bisect_right
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 
 import regex
 
-# Each pattern matches the end of a unit: paragraph, sentence, word, grapheme cluster, code point.
-_UNIT_END_PATTERNS = (
-    regex.compile(r"\n\s*"),
-    regex.compile(r"""[.!?…]["'”’»)\]]{0,3}\s+|[。！？।॥؟۔።။។]+[」』”’）]*\s*"""),
-    regex.compile(r"\s+|[，、་]"),
-    regex.compile(r"\X"),
-    regex.compile(r".", regex.DOTALL),
+# What follows a paragraph, a sentence and a word, in order of preference.
+_SEPARATOR_PATTERNS = (
+    regex.compile(r"\n"),
+    regex.compile(r"""[.!?…]["'”’»)\]]{0,3}\s|[。！？।॥؟۔።။។][」』”’）]{0,3}"""),
+    regex.compile(r"[\s，、་]"),
 )
+_GRAPHEME_CLUSTER_PATTERN = regex.compile(r"\X")
 
 
 def count_utf8_bytes(text: str) -> int:
@@ -34,7 +34,12 @@ class SizeLimit:
 
 def split_text(text: str, limit: SizeLimit) -> list[str]:
     """Split at the largest units that fit `limit`. The chunks concatenate to `text`."""
-    return list(_split_at_units(text, limit, _UNIT_END_PATTERNS))
+    chunks = []
+    while len(text) > 1 and limit.measure_size(text) > limit.max_size:
+        chunk_end = _find_chunk_end(text, limit)
+        chunks.append(text[:chunk_end])
+        text = text[chunk_end:]
+    return [*chunks, text]
 
 
 def group_indexes(sizes: Mapping[int, int], limit: SizeLimit) -> list[list[int]]:
@@ -57,18 +62,14 @@ def group_indexes(sizes: Mapping[int, int], limit: SizeLimit) -> list[list[int]]
     return batches
 
 
-def _split_at_units(
-    text: str, limit: SizeLimit, patterns: Sequence[regex.Pattern[str]]
-) -> Iterator[str]:
-    if not patterns or limit.measure_size(text) <= limit.max_size:
-        yield text
-        return
-    chunk_start = unit_start = chunk_size = 0
-    for unit_end in [*(match.end() for match in patterns[0].finditer(text)), len(text)]:
-        unit_size = limit.measure_size(text[unit_start:unit_end])
-        if chunk_size and unit_size and chunk_size + unit_size > limit.max_size:
-            yield from _split_at_units(text[chunk_start:unit_start], limit, patterns[1:])
-            chunk_start, chunk_size = unit_start, 0
-        chunk_size += unit_size
-        unit_start = unit_end
-    yield from _split_at_units(text[chunk_start:], limit, patterns[1:])
+def _find_chunk_end(text: str, limit: SizeLimit) -> int:
+    """Return the last boundary in the second half of the longest prefix that fits `limit`."""
+    lengths = range(1, min(len(text), limit.max_size) + 1)
+    max_end = bisect_right(lengths, limit.max_size, key=lambda end: limit.measure_size(text[:end]))
+    for pattern in _SEPARATOR_PATTERNS:
+        if separators := list(pattern.finditer(text, max_end // 2, max_end)):
+            return separators[-1].end()
+    overflowing_cluster = _GRAPHEME_CLUSTER_PATTERN.findall(text, 0, max_end + 1)[-1]
+    cluster_start = max_end + 1 - len(overflowing_cluster)
+    # A single cluster can exceed the limit, and is then cut between code points.
+    return cluster_start or max(max_end, 1)

@@ -5,7 +5,6 @@ from collections import Counter
 from collections.abc import Sequence
 from typing import TypeVar
 
-import regex
 from pydantic import BaseModel
 
 from tutti.core.languages import Language
@@ -26,10 +25,10 @@ from tutti.services.engines.vendor_engine import (
     VendorEngine,
     restore_outer_whitespace,
 )
+from tutti.services.translation.scripts import extract_foreign_letters
 
 MAX_OUTPUT_TOKEN_COUNT = 32_768
 
-_NON_LATIN_LETTER_PATTERN = regex.compile(r"[^\P{L}\p{Latin}\p{Common}]")
 _MAX_PRONUNCIATION_LENGTH_RATIO = 8
 
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
@@ -110,7 +109,7 @@ def _get_valid_pronunciation(reply: _TextReply) -> str | None:
     max_length = len(reply.translated_text) * _MAX_PRONUNCIATION_LENGTH_RATIO
     is_valid = (
         0 < len(pronunciation) <= max_length
-        and _NON_LATIN_LETTER_PATTERN.search(reply.translated_text)
-        and not _NON_LATIN_LETTER_PATTERN.search(pronunciation)
+        and extract_foreign_letters(reply.translated_text, "Latn")
+        and not extract_foreign_letters(pronunciation, "Latn")
     )
     return pronunciation if is_valid else None

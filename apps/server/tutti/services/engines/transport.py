@@ -12,7 +12,6 @@ from typing import TypeVar
 import aiohttp
 from pydantic import ValidationError
 from pydantic_core import to_json
-from tenacity import AsyncRetrying, RetryCallState, stop_after_attempt, stop_before_delay
 
 from tutti.core.engine_settings import EngineSettings
 from tutti.schemas.translation import EngineErrorCategory as Category
@@ -64,30 +63,27 @@ class Transport:
         """Return the parsed body of a successful response, or raise EngineError."""
         timeout_seconds = self._settings.compute_timeout_seconds(request.character_count)
         start_time = time.monotonic()
-        retrying = AsyncRetrying(
-            retry=_should_retry,
-            wait=self._compute_retry_delay,
-            stop=stop_after_attempt(MAX_ATTEMPT_COUNT) | stop_before_delay(timeout_seconds),
-            reraise=True,
-        )
-
-        async def send_attempt() -> T:
-            remaining_seconds = start_time + timeout_seconds - time.monotonic()
+        deadline = start_time + timeout_seconds
+        attempt_count = 0
+        # A plain loop: tenacity's setup took a fifth of a job's CPU time.
+        while True:
+            attempt_count += 1
+            remaining_seconds = deadline - time.monotonic()
             attempt_seconds = min(remaining_seconds, timeout_seconds * _ATTEMPT_TIMEOUT_RATIO)
-            body = await self._fetch_body(request, attempt_seconds)
             try:
-                return parse_body(body)
-            except ValidationError:
-                raise EngineError(Category.INVALID_RESPONSE) from None
-
-        try:
-            result: T = await retrying(send_attempt)
-        except EngineError as error:
-            ENGINE_ERRORS.labels(self._engine_label, error.category).inc()
-            logger.warning("engine=%s failed with category=%s", self._engine_label, error.category)
-            raise
-        self._latency_metric.observe(time.monotonic() - start_time)
-        return result
+                result = _parse_success(
+                    await self._fetch_body(request, attempt_seconds), parse_body
+                )
+            except EngineError as error:
+                delay_seconds = self._compute_retry_delay(error, attempt_count)
+                is_too_late = time.monotonic() + delay_seconds >= deadline
+                if is_too_late or attempt_count >= _get_max_attempt_count(error):
+                    self._record_failure(error)
+                    raise
+                await asyncio.sleep(delay_seconds)
+            else:
+                self._latency_metric.observe(time.monotonic() - start_time)
+                return result
 
     async def _fetch_body(self, request: VendorRequest, timeout_seconds: float) -> bytes:
         try:
@@ -106,12 +102,22 @@ class Transport:
             raise _create_response_error(request, response, body)
         return body
 
-    def _compute_retry_delay(self, state: RetryCallState) -> float:
-        error = _get_engine_error(state)
-        if error and error.retry_after_seconds is not None:
+    def _compute_retry_delay(self, error: EngineError, attempt_count: int) -> float:
+        if error.retry_after_seconds is not None:
             return error.retry_after_seconds
-        backoff_seconds = self._settings.engine_retry_backoff_seconds * state.attempt_number
+        backoff_seconds = self._settings.engine_retry_backoff_seconds * attempt_count
         return backoff_seconds * random.uniform(0.5, 1.5)
+
+    def _record_failure(self, error: EngineError) -> None:
+        ENGINE_ERRORS.labels(self._engine_label, error.category).inc()
+        logger.warning("engine=%s failed with category=%s", self._engine_label, error.category)
+
+
+def _parse_success(body: bytes, parse_body: Callable[[bytes], T]) -> T:
+    try:
+        return parse_body(body)
+    except ValidationError:
+        raise EngineError(Category.INVALID_RESPONSE) from None
 
 
 def _create_response_error(
@@ -127,13 +133,7 @@ def _create_response_error(
     return error
 
 
-def _get_engine_error(state: RetryCallState) -> EngineError | None:
-    error = state.outcome.exception() if state.outcome else None
-    return error if isinstance(error, EngineError) else None
-
-
-def _should_retry(state: RetryCallState) -> bool:
-    error = _get_engine_error(state)
-    if error is None or not error.is_retryable:
-        return False
-    return state.attempt_number == 1 or error.category not in _CATEGORIES_RETRIED_ONCE
+def _get_max_attempt_count(error: EngineError) -> int:
+    if not error.is_retryable:
+        return 1
+    return 2 if error.category in _CATEGORIES_RETRIED_ONCE else MAX_ATTEMPT_COUNT

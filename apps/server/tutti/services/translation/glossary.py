@@ -2,6 +2,7 @@
 
 import unicodedata
 from collections.abc import Iterable, Mapping, Sequence
+from itertools import pairwise
 
 import regex
 
@@ -14,16 +15,37 @@ _UNDELIMITED_CHARACTERS = build_character_class(*SCRIPTS_WITHOUT_SPACES, "Kore",
 _WORD_PATTERN = regex.compile(
     rf"([[\p{{L}}\p{{M}}\p{{N}}]--[\p{{Lm}}\p{{Inherited}}{_UNDELIMITED_CHARACTERS}]]+)", regex.V1
 )
-# str.split() treats this character as whitespace, so folded text never contains it.
+# Placed around each word, it turns a substring test into a whole-word test. str.split() treats it
+# as whitespace, so folded text never contains it.
 _WORD_BOUNDARY = "\x1f"
+
+
+class _TextIndex:
+    """Two set lookups rule out most terms, so that few need a scan of the text."""
+
+    def __init__(self, text: str) -> None:
+        folded_text = _fold_text(text)
+        parts = _WORD_PATTERN.split(folded_text)
+        self._bigrams = set(pairwise(folded_text))
+        self._words = set(parts[1::2])
+        self._marked_text = _WORD_BOUNDARY.join(parts)
+
+    def contains_term(self, term: str) -> bool:
+        folded_term = _fold_text(term)
+        if not self._bigrams.issuperset(pairwise(folded_term)):
+            return False
+        parts = _WORD_PATTERN.split(folded_term)
+        return (
+            self._words.issuperset(parts[1::2]) and _WORD_BOUNDARY.join(parts) in self._marked_text
+        )
 
 
 def find_terms(terms: Sequence[GlossaryTerm], text: str) -> list[GlossaryTerm]:
     """Return the terms that occur in `text`, as whole words where the script delimits words."""
     if not terms:
         return []
-    marked_text = _mark_word_boundaries(text)
-    return [term for term in terms if _mark_word_boundaries(term.term) in marked_text]
+    index = _TextIndex(text)
+    return [term for term in terms if index.contains_term(term.term)]
 
 
 def resolve_terms(terms: Iterable[GlossaryTerm], target: Language) -> dict[str, str]:
@@ -37,7 +59,7 @@ def resolve_terms(terms: Iterable[GlossaryTerm], target: Language) -> dict[str, 
 
 def find_unapplied_terms(glossary: Mapping[str, str], translated_text: str) -> list[str]:
     """Return the terms whose required translation is missing. It may be part of a compound."""
-    if not glossary:
+    if all(required in translated_text for required in glossary.values()):
         return []
     folded_text = _fold_text(translated_text)
     return [term for term, required in glossary.items() if _fold_text(required) not in folded_text]
@@ -46,8 +68,3 @@ def find_unapplied_terms(glossary: Mapping[str, str], translated_text: str) -> l
 def _fold_text(text: str) -> str:
     folded_text = unicodedata.normalize("NFKC", text).replace("İ", "i").casefold()
     return " ".join(folded_text.replace("’", "'").split())
-
-
-def _mark_word_boundaries(text: str) -> str:
-    """Surround each word with a marker, which turns a substring test into a whole-word test."""
-    return _WORD_BOUNDARY.join(_WORD_PATTERN.split(_fold_text(text)))

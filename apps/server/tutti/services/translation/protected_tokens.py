@@ -15,3 +15,10 @@ PLACEHOLDER = (
 ENTITY = r"&(?:[A-Za-z]{2,10}|#[0-9]{1,7}|#[xX][0-9A-Fa-f]{1,6});"
 
 PROTECTED_TOKEN_PATTERN = re.compile(f"({TAG}|{URL}|{EMAIL}|{HANDLE}|{PLACEHOLDER}|{ENTITY})")
+_TOKEN_MARKERS = ("<", "://", "www.", "@", "{", "%", "&")
+
+
+def split_protected_tokens(text: str) -> list[str]:
+    """Return the parts of `text`: free text at even indexes and protected tokens at odd ones."""
+    has_marker = any(marker in text for marker in _TOKEN_MARKERS)
+    return PROTECTED_TOKEN_PATTERN.split(text) if has_marker else [text]

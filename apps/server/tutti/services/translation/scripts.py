@@ -20,12 +20,20 @@ def build_character_class(*scripts: str) -> str:
     return "".join(rf"\p{{Script={name}}}" for name in sorted(names))
 
 
-def extract_script_characters(text: str, script: str) -> str:
-    return "".join(_compile_script_pattern(script).findall(text))
-
-
 def count_script_characters(text: str, script: str) -> int:
-    return len(extract_script_characters(text, script))
+    return sum(map(len, _compile_script_pattern(script).findall(text)))
+
+
+def extract_foreign_letters(text: str, script: str) -> str:
+    """Return the letters of `text` that belong to a script other than `script`."""
+    return "".join(_compile_foreign_letter_pattern(script).findall(text))
+
+
+@cache
+def _compile_foreign_letter_pattern(script: str) -> regex.Pattern[str]:
+    return regex.compile(
+        rf"[^{build_character_class(script)}\p{{Common}}\p{{Inherited}}\P{{Alphabetic}}]+"
+    )
 
 
 @cache

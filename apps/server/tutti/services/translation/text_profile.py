@@ -5,28 +5,25 @@ import zlib
 from functools import cached_property
 
 import regex
+from rapidfuzz.distance import Levenshtein
 
-from tutti.services.translation.protected_tokens import PROTECTED_TOKEN_PATTERN
-from tutti.services.translation.scripts import extract_script_characters
+from tutti.services.translation.protected_tokens import split_protected_tokens
+from tutti.services.translation.scripts import extract_foreign_letters
 
 # The number of Latin letters that one character of each range typically translates to.
 _CHARACTER_WEIGHTS = (
     (re.compile("[\u3400-\u9fff]+"), 3.0),  # Han
-    (re.compile("[\u3040-\u30ff]+"), 1.5),  # Kana
     (re.compile("[\uac00-\ud7a3]+"), 2.3),  # Hangul
-    (re.compile("[\u1200-\u167f]+"), 1.6),  # Ethiopic and Canadian syllabics
+    (re.compile("[\u3040-\u30ff\u1200-\u167f]+"), 1.5),  # Kana, Ethiopic, Canadian syllabics
 )
-_WORD_PATTERN = regex.compile(r"\p{L}[\p{L}\p{M}]*")
-
-
-def _compute_weighted_length(text: str) -> float:
-    """Return the length in Latin letters, which is comparable between scripts."""
-    if text.isascii():
-        return len(text)
-    return len(text) + sum(
-        (weight - 1) * sum(map(len, pattern.findall(text)))
-        for pattern, weight in _CHARACTER_WEIGHTS
-    )
+_WEIGHTED_CHARACTER_PATTERN = re.compile("[\u1200-\u167f\u3040-\ud7a3]")
+_WORD_PATTERN = regex.compile(r"\p{Alphabetic}+")
+_SAMPLE_WINDOW_COUNT = 16
+_SAMPLE_WINDOW_LENGTH = 24
+_PROBE_LENGTH = 8
+_COPY_PREFIX_LENGTH = 128
+_MIN_COPY_PREFIX_SIMILARITY = 0.7
+_MIN_COPY_SIMILARITY = 0.9
 
 
 class TextProfile:
@@ -35,26 +32,34 @@ class TextProfile:
 
     @cached_property
     def weighted_length(self) -> float:
-        return _compute_weighted_length(self.text)
+        """The length in Latin letters, which is comparable between scripts."""
+        sample = _sample_text(self.text)
+        return len(self.text) * _compute_weighted_length(sample) / max(len(sample), 1)
 
     @cached_property
     def line_count(self) -> int:
         """The number of lines that are not blank."""
-        return sum(1 for line in self.text.splitlines() if line.strip())
+        return sum(1 for line in self.text.split("\n") if line.strip())
 
     @cached_property
     def information_density(self) -> float:
         """Compressed bytes per unit of length. A repetition loop lowers it."""
         return len(zlib.compress(self.text.encode(), level=1)) / max(self.weighted_length, 1)
 
-    @cached_property
+    @property
+    def has_recurring_middle(self) -> bool:
+        """A cheap precondition of a loop that fills most of the text."""
+        middle = len(self.text) // 2
+        return self.text.count(self.text[middle : middle + _PROBE_LENGTH]) > 2
+
+    @property
     def protected_tokens(self) -> list[str]:
         return self._parts[1::2]
 
     @cached_property
     def words(self) -> list[str]:
         """The runs of letters outside protected tokens."""
-        return _WORD_PATTERN.findall(" ".join(self._parts[::2]))
+        return _WORD_PATTERN.findall(self._free_text)
 
     @cached_property
     def letters(self) -> str:
@@ -63,17 +68,55 @@ class TextProfile:
     @cached_property
     def ngrams(self) -> set[str]:
         """Letter sequences of about a syllable: one character in CJK text, otherwise three."""
-        size = 1 if self.weighted_length > 1.3 * len(self.text) else 3
+        size = 1 if _WEIGHTED_CHARACTER_PATTERN.search(self.text) else 3
         letters = self.letters
         return {letters[index : index + size] for index in range(len(letters) - size + 1)}
 
     def compute_script_share(self, script: str) -> float:
         """Return the share of the letters that belong to `script`, or 1 without letters."""
-        if not self.letters:
+        sample = _sample_text(self._free_text)
+        foreign_letters = extract_foreign_letters(sample, script)
+        if not foreign_letters:
             return 1.0
-        script_letters = extract_script_characters(self.letters, script)
-        return _compute_weighted_length(script_letters) / _compute_weighted_length(self.letters)
+        letters = "".join(_WORD_PATTERN.findall(sample))
+        return 1 - _compute_weighted_length(foreign_letters) / _compute_weighted_length(letters)
+
+    def is_copy_of(self, source: "TextProfile") -> bool:
+        """Whether the letters are nearly those of `source`. Most texts differ in their prefixes."""
+        prefixes = self.text[:_COPY_PREFIX_LENGTH], source.text[:_COPY_PREFIX_LENGTH]
+        return (
+            _are_similar(*prefixes, _MIN_COPY_PREFIX_SIMILARITY)
+            and bool(source.letters)
+            and _are_similar(self.letters, source.letters, _MIN_COPY_SIMILARITY)
+        )
 
     @cached_property
     def _parts(self) -> list[str]:
-        return PROTECTED_TOKEN_PATTERN.split(self.text)
+        return split_protected_tokens(self.text)
+
+    @property
+    def _free_text(self) -> str:
+        return " ".join(self._parts[::2])
+
+
+def _sample_text(text: str) -> str:
+    """Return evenly spaced windows of a long text, which estimate a share at a fixed cost."""
+    step = len(text) // _SAMPLE_WINDOW_COUNT
+    if step <= _SAMPLE_WINDOW_LENGTH:
+        return text
+    return "".join(
+        text[start : start + _SAMPLE_WINDOW_LENGTH] for start in range(0, len(text), step)
+    )
+
+
+def _compute_weighted_length(text: str) -> float:
+    if not _WEIGHTED_CHARACTER_PATTERN.search(text):
+        return len(text)
+    return len(text) + sum(
+        (weight - 1) * sum(map(len, pattern.findall(text)))
+        for pattern, weight in _CHARACTER_WEIGHTS
+    )
+
+
+def _are_similar(first: str, second: str, min_similarity: float) -> bool:
+    return Levenshtein.normalized_similarity(first, second, score_cutoff=min_similarity) > 0

@@ -10,9 +10,8 @@ from dataclasses import dataclass
 from enum import StrEnum
 from statistics import median
 
-from rapidfuzz.distance import Levenshtein
-
 from tutti.core.languages import Language
+from tutti.services.translation.protected_tokens import ENTITY
 from tutti.services.translation.text_profile import TextProfile
 
 
@@ -44,12 +43,12 @@ _MARKUP_PATTERNS = (
     re.compile(r"\*\*[^*\n]+\*\*"),
     re.compile(r"\A#{1,6} "),
     re.compile("</[a-z]{1,10}>"),
+    re.compile(ENTITY),
 )
 _MAX_LIST_LINE_LENGTH = 100
 _EXTRA_TEXT_RATIO = 1.25
 _MIN_REPETITION_LENGTH = 60
 _MIN_DENSITY_RATIO = 0.4
-_MIN_COPY_SIMILARITY = 0.9
 _CODE_CHARACTER_PATTERN = re.compile(r"[0-9$#/_=+]")
 # With fewer lowercase words, a text may be a name or a term that stays as it is.
 _MIN_PROSE_WORD_COUNT = 4
@@ -122,7 +121,7 @@ class _Comparison:
         return None
 
     def find_wording_fault(self) -> OutputFault | None:
-        if _is_copy(self.output, self.source):
+        if self.output.is_copy_of(self.source):
             return OutputFault.UNTRANSLATED if self._needs_translation() else None
         if self._has_repetition():
             return OutputFault.REPETITION
@@ -151,7 +150,7 @@ class _Comparison:
         return self.output.weighted_length > self._get_expected_length() * _EXTRA_TEXT_RATIO
 
     def _needs_translation(self) -> bool:
-        if self.allows_copy or any(_is_copy(profile, self.source) for profile in self.candidates):
+        if self.allows_copy or any(profile.is_copy_of(self.source) for profile in self.candidates):
             return False
         if _is_prose(self.source):
             return True
@@ -160,7 +159,10 @@ class _Comparison:
         return bool(self.candidates) and not is_code
 
     def _has_repetition(self) -> bool:
-        if self.output.weighted_length < _MIN_REPETITION_LENGTH:
+        if (
+            self.output.weighted_length < _MIN_REPETITION_LENGTH
+            or not self.output.has_recurring_middle
+        ):
             return False
         return (
             self.output.information_density < _MIN_DENSITY_RATIO * self.source.information_density
@@ -198,14 +200,6 @@ class _Comparison:
         return shared_count < _MIN_NGRAM_OVERLAP * min(
             len(self.output.ngrams), len(candidate_ngrams)
         )
-
-
-def _is_copy(profile: TextProfile, source: TextProfile) -> bool:
-    return bool(source.letters) and bool(
-        Levenshtein.normalized_similarity(
-            profile.letters, source.letters, score_cutoff=_MIN_COPY_SIMILARITY
-        )
-    )
 
 
 def _is_prose(profile: TextProfile) -> bool:

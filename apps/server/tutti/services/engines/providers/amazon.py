@@ -72,6 +72,8 @@ class AmazonEngine(NmtEngine):
         try:
             return await super()._fetch_translations(texts, parameters, is_html)
         except _LowConfidenceError as error:
+            if error.detected_code == parameters.target.amazon_code:
+                return [TextTranslation(texts[0], parameters.target)]
             request = self._build_signed_request(texts[0], error.detected_code, parameters)
             return await self._send_request(request, text_count=1)
 
