@@ -46,7 +46,7 @@ async def handle_translate(request: web.Request) -> web.Response:
     raw_body = await request.read()
     if request.headers.get("X-Amz-Target") != "AWSShineFrontendService_20170701.TranslateText":
         raise _create_error(400, "UnknownOperationException")
-    if not is_signature_valid(request.headers, raw_body):
+    if not _is_signature_valid(request.headers, raw_body):
         raise _create_error(400, "InvalidSignatureException")
     body = common.parse_body(raw_body, _Body, lambda: _create_error(400, "ValidationException"))
     config = await common.begin_call(request, "amazon", [body.text], _MODE_ERRORS)
@@ -67,7 +67,7 @@ async def handle_translate(request: web.Request) -> web.Response:
     )
 
 
-def is_signature_valid(headers: Mapping[str, str], body: bytes) -> bool:
+def _is_signature_valid(headers: Mapping[str, str], body: bytes) -> bool:
     """Verify Signature Version 4 without botocore, which the adapter signs with."""
     match = _AUTHORIZATION_PATTERN.fullmatch(headers.get("authorization", ""))
     if match is None:

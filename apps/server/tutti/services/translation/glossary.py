@@ -18,6 +18,9 @@ _WORD_PATTERN = regex.compile(
 # Placed around each word, it turns a substring test into a whole-word test. str.split() treats it
 # as whitespace, so folded text never contains it.
 _WORD_BOUNDARY = "\x1f"
+# Terms are sent to paid engines but not metered, so overlapping ones may not dwarf the text.
+_BASE_TOTAL_TERM_LENGTH = 200
+_MAX_TERM_COVERAGE = 3
 
 
 class _TextIndex:
@@ -45,7 +48,13 @@ def find_terms(terms: Sequence[GlossaryTerm], text: str) -> list[GlossaryTerm]:
     if not terms:
         return []
     index = _TextIndex(text)
-    return [term for term in terms if index.contains_term(term.term)]
+    remaining_length = _BASE_TOTAL_TERM_LENGTH + _MAX_TERM_COVERAGE * len(text)
+    found_terms = []
+    for term in terms:
+        if len(term.term) <= remaining_length and index.contains_term(term.term):
+            found_terms.append(term)
+            remaining_length -= len(term.term)
+    return found_terms
 
 
 def resolve_terms(terms: Iterable[GlossaryTerm], target: Language) -> dict[str, str]:
@@ -66,5 +75,5 @@ def find_unapplied_terms(glossary: Mapping[str, str], translated_text: str) -> l
 
 
 def _fold_text(text: str) -> str:
-    folded_text = unicodedata.normalize("NFKC", text).replace("İ", "i").casefold()
+    folded_text = unicodedata.normalize("NFC", text).replace("İ", "i").casefold()
     return " ".join(folded_text.replace("’", "'").split())
