@@ -30,13 +30,14 @@ export async function selectTargets(page: Page, names: string[]) {
   await getButton(page, 'Done').click();
 }
 
-/** Sends `text` to the selected targets and waits for the response. */
+/** Sends `text` to the selected targets and returns the server's job. */
 export async function translateText(page: Page, text: string) {
   await getSourceInput(page).fill(text);
   const response = page.waitForResponse('**/translate');
   await getButton(page, 'Translate').click();
-  await response;
+  const job = await (await response).json();
   await expect(page.getByRole('progressbar', { name: 'Translating into' })).toHaveCount(0);
+  return job;
 }
 
 export async function chooseCardAction(page: Page, languageName: string, action: string) {

@@ -2,6 +2,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { useEffect, useState } from 'react';
 
 import type { Services } from '../services/types';
+import { reportCrash } from '../stores/crashReportStore';
 import { startApp } from '../stores/startApp';
 
 void preventAutoHideAsync();
@@ -17,7 +18,10 @@ export function useAppStartup(services: Services) {
         setStatus('ready');
         return stopApp;
       },
-      () => setStatus('failed'),
+      (error: unknown) => {
+        setStatus('failed');
+        void reportCrash(error);
+      },
     );
     return () => void startup.then((stopApp) => stopApp?.());
   }, [services, attemptIndex]);

@@ -15,9 +15,9 @@ function endsWithUnspacedScript(line: string): boolean {
   return UNSPACED_CHARACTER.test(line.slice(-1));
 }
 
-function startsWithUpperCase(line: string): boolean {
+function startsWithUpperCaseOrDigit(line: string): boolean {
   const initial = line.trimStart().charAt(0);
-  return initial !== initial.toLowerCase();
+  return initial !== initial.toLowerCase() || /\d/.test(initial);
 }
 
 /** Whether `line` seems to end only because it reached `maxLength`. */
@@ -34,7 +34,7 @@ function appendLine(text: string, line: string): string {
   if (endsWithUnspacedScript(text)) return text + line;
   if (!BROKEN_WORD_END.test(text.slice(-2))) return `${text} ${line}`;
   // The hyphen of "Franco-German" or "COVID-19" belongs to the word.
-  return startsWithUpperCase(line) || /^\d/.test(line) ? text + line : text.slice(0, -1) + line;
+  return startsWithUpperCaseOrDigit(line) ? text + line : text.slice(0, -1) + line;
 }
 
 function joinParagraph(paragraph: string): string {
@@ -45,7 +45,7 @@ function joinParagraph(paragraph: string): string {
     (line, index) =>
       wrappedFlags[index] &&
       !SENTENCE_END.test(line) &&
-      !startsWithUpperCase(lines[index + 1] ?? ''),
+      !startsWithUpperCaseOrDigit(lines[index + 1] ?? ''),
   );
   if (!hasBrokenSentence) return paragraph;
   return lines.reduce((text, line, index) =>

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import type { Account } from '../../src/api/types';
@@ -50,8 +50,13 @@ export async function renderApp(options: RenderAppOptions = {}) {
   return { api, services, restartApp };
 }
 
+/** Returns the first match, since on iOS a tab with the same text is a button too. */
+export function getButton(name: string | RegExp) {
+  return screen.getAllByRole('button', { name })[0]!;
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEvent.press(await waitFor(() => getButton(name)));
   await flushPromises();
 }
 

@@ -15,4 +15,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
 jest.mock('zustand', () => jest.requireActual('./zustandMock'));
 
+// These library components set their own state from timers, which no test can wrap in act().
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (!isActWarning || !TIMER_DRIVEN_COMPONENTS.includes(values[0])) logError(message, ...values);
+};
+
 configure({ asyncUtilTimeout: 10_000 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import type { TranslateRequest } from '../../src/api/types';
 import { useComposerStore, type ComposerInput } from '../../src/stores/composerStore';
+import { useHistoryStore } from '../../src/stores/historyStore';
 import type { FakeApi } from '../fakes/api';
 import { buildJob, type JobOverrides } from '../fakes/fixtures';
 import { flushPromises, pressButton } from './renderApp';
@@ -51,6 +52,14 @@ export function deferJobs(api: FakeApi) {
 
 export function getSentJobs(api: FakeApi) {
   return api.getRequests<TranslateRequest>(TRANSLATE_ROUTE).map(({ body }) => body);
+}
+
+/** Returns, for each sent job, the result texts that History holds. */
+export async function getStoredTexts(api: FakeApi) {
+  const jobs = await Promise.all(
+    getSentJobs(api).map(({ jobId }) => useHistoryStore.getState().getJob(jobId!)),
+  );
+  return jobs.map((job) => job?.results.map((result) => result.combinedText));
 }
 
 export async function translateText(text: string, targetLangs = ['es']) {

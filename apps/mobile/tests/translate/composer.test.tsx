@@ -5,7 +5,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { lightTheme } from '../../src/theme';
 import { buildAccount, buildUsage } from '../fakes/fixtures';
-import { flushPromises, pressButton, renderApp } from '../support/renderApp';
+import { flushPromises, getButton, pressButton, renderApp } from '../support/renderApp';
 import {
   answerJobs,
   getCard,
@@ -20,7 +20,7 @@ import {
 
 const TEN_TARGETS = ['es', 'fr', 'de', 'it', 'ja', 'ar', 'ko', 'nl', 'pl', 'sv'];
 
-const getTranslateButton = () => screen.getByRole('button', { name: 'Translate' });
+const getTranslateButton = () => getButton('Translate');
 
 const getTargetNames = () =>
   screen

@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { LanguageText } from '../../../components/LanguageText';
 import { Spinner } from '../../../components/Spinner';
+import { TextButton } from '../../../components/TextButton';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { iconSize, spacing, useTheme } from '../../../theme';
 import { getEngineLabel } from '../../../utils/engines';
@@ -57,11 +57,11 @@ export function BackTranslationPanel({
         </>
       )}
       {errorMessage !== null && (
-        <View style={[styles.row, styles.failure]}>
+        <View style={styles.row}>
           <AppText role="alert" variant="secondary" color="danger" style={styles.message}>
             {errorMessage}
           </AppText>
-          <Button label="Retry" variant="plain" isCompact onPress={sendRequest} />
+          <TextButton label="Retry" onPress={sendRequest} />
         </View>
       )}
     </Card>
@@ -73,6 +73,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   header: { marginRight: -spacing.md, marginBottom: -spacing.sm },
   title: { flex: 1, fontWeight: '600' },
-  failure: { marginRight: -spacing.md },
   message: { flex: 1 },
 });

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { AppText } from '../../../components/AppText';
 import { LanguageText } from '../../../components/LanguageText';
-import { Touchable } from '../../../components/Touchable';
+import { TextButton } from '../../../components/TextButton';
 import { getTextVariant } from '../textSize';
 
 const COLLAPSED_LINE_COUNT = 8;
@@ -35,11 +34,12 @@ export function ResultText({ text, languageCode, isDraft = false }: ResultTextPr
         {text}
       </LanguageText>
       {isLong && (
-        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-          <AppText variant="label" color="accent">
-            {isExpanded ? 'Show less' : 'Show all'}
-          </AppText>
-        </Touchable>
+        <TextButton
+          label={isExpanded ? 'Show less' : 'Show all'}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={{ alignItems: 'flex-start' }}
+        />
       )}
     </>
   );
