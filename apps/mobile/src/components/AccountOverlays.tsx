@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { navigationRef, openTab } from '../navigation/navigationRef';
+import { getFocusedTab, navigationRef, openTab } from '../navigation/navigationRef';
 import { onInterstitialDue, recordInterstitial } from '../stores/adStore';
 import { useSessionStore, type SignOutReason } from '../stores/sessionStore';
 import { useSignInStore } from '../stores/signInStore';
@@ -42,8 +42,7 @@ function useSignOutNotice(): void {
 function showInterstitialIfIdle(): void {
   // The app has one toast host, and every open sheet adds another.
   const isSheetOpen = useToastStore.getState().hostIds.length > 1;
-  const isOnTranslate = navigationRef.getCurrentRoute()?.name === 'Translate';
-  if (!isOnTranslate || isSheetOpen || Keyboard.isVisible()) return;
+  if (getFocusedTab() !== 'Translate' || isSheetOpen || Keyboard.isVisible()) return;
   recordInterstitial();
   navigationRef.navigate('Interstitial');
 }
