@@ -8,9 +8,10 @@ import { Stub } from './stub';
 
 export { expect } from '@playwright/test';
 
-/** Each Playwright worker has its own stack, so a test can switch engines without affecting others. */
+/** Each Playwright worker has its own stack, so a test's engine switches affect no other. */
 export const test = baseTest.extend<{ stub: Stub; api: Api }, { stack: Stack }>({
   stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide, { project, workerIndex }) => {
       const stack = await startStack(path.join(project.outputDir, `stack-${workerIndex}.log`));
       await provide(stack);

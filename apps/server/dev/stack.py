@@ -39,27 +39,29 @@ class Stack:
     log_file: IO[str] | None
 
     def start_stub(self) -> Server:
-        return self._start_server(self.settings.stub_port, "dev.stub")
+        smtp_port = str(self.settings.smtp_port)
+        return self.start_server(self.settings.stub_port, "dev.stub", SMTP_PORT=smtp_port)
 
     def start_api(self) -> Server:
         port = find_free_port()
         public_url = f"http://{LOOPBACK}:{port}"
-        return self._start_server(port, "dev.api", API_PORT=str(port), PUBLIC_URL=public_url)
+        return self.start_server(port, "dev.api", API_PORT=str(port), PUBLIC_URL=public_url)
 
     def start_worker(self) -> Popen[bytes]:
-        return self._start_module("dev.worker")
+        return self.start_module("dev.worker")
 
     def start_file_server(self, directory: Path) -> Server:
         port = find_free_port()
         options = (f"--bind={LOOPBACK}", f"--directory={directory.resolve()}")
-        return self._start_server(port, "http.server", str(port), *options)
+        return self.start_server(port, "http.server", str(port), *options)
 
-    def _start_server(self, port: int, *arguments: str, **variables: str) -> Server:
-        process = self._start_module(*arguments, **variables)
+    def start_server(self, port: int, *arguments: str, **variables: str) -> Server:
+        process = self.start_module(*arguments, **variables)
         wait_for_port(port)
         return Server(f"http://{LOOPBACK}:{port}", process)
 
-    def _start_module(self, *arguments: str, **variables: str) -> Popen[bytes]:
+    def start_module(self, *arguments: str, **variables: str) -> Popen[bytes]:
+        """Run `python -m <arguments>` until the stack closes."""
         command = [sys.executable, "-m", *arguments]
         environment = {**self.environment, **variables}
         return self.exit_stack.enter_context(run_process(command, environment, self.log_file))
@@ -86,7 +88,8 @@ def open_stack(log_file: IO[str] | None = None, **variables: str) -> Iterator[St
 
 
 def main(preview_directory: Path | None = None) -> None:
-    with open_stack() as stack:
+    # A short timeout keeps the tests of unresponsive engines fast.
+    with open_stack(ENGINE_TIMEOUT_SECONDS="5") as stack:
         stack.start_worker()
         urls = {"stubUrl": stack.start_stub().url, "apiUrl": stack.start_api().url}
         if preview_directory:

@@ -36,7 +36,6 @@ def create_app(dependencies: Dependencies) -> FastAPI:
         title="Tutti",
         version=version("tutti-server"),
         lifespan=open_state,
-        max_body_size=DEFAULT_MAX_BODY_BYTES,
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
@@ -49,5 +48,9 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     app.include_router(health.router)
     app.include_router(events.router)
     for module in (catalog, translation, auth, account, sync, documents, crash_reports):
-        app.include_router(module.router, dependencies=[Depends(enforce_request_rate)])
+        app.include_router(
+            module.router,
+            dependencies=[Depends(enforce_request_rate)],
+            max_body_size=DEFAULT_MAX_BODY_BYTES,
+        )
     return app

@@ -1,4 +1,4 @@
-"""The production entry of the API. `tutti serve` runs it."""
+"""The production dependencies, which `tutti serve` and the worker start with."""
 
 from tutti.core.engine_settings import EngineSettings
 from tutti.core.settings import Settings
@@ -12,11 +12,17 @@ class ConfigurationError(Exception):
     pass
 
 
+def load_engine_settings() -> EngineSettings:
+    engine_settings = EngineSettings()
+    if not get_configured_engine_names(engine_settings):
+        raise ConfigurationError("At least one engine key is required, such as GEMINI_API_KEY")
+    return engine_settings
+
+
 def load_production_dependencies() -> Dependencies:
     settings = Settings()
     if not settings.public_url.startswith("https://"):
         raise ConfigurationError("PUBLIC_URL must start with https://")
-    engine_settings = EngineSettings()
-    if not get_configured_engine_names(engine_settings):
-        raise ConfigurationError("At least one engine key is required, such as GEMINI_API_KEY")
-    return Dependencies(settings, engine_settings, StorageSettings(), RejectingPurchaseVerifier())
+    return Dependencies(
+        settings, load_engine_settings(), StorageSettings(), RejectingPurchaseVerifier()
+    )

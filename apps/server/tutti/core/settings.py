@@ -1,4 +1,4 @@
-"""Settings from environment variables. `.env.example` describes each one."""
+"""Settings from environment variables. docs/deployment.md describes them."""
 
 from typing import Literal
 
@@ -22,6 +22,8 @@ class Settings(DatabaseSettings):
     api_host: str = "127.0.0.1"
     api_port: int = 8000
     trusted_proxies: str = ""
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = None
 
     smtp_host: str
     smtp_port: int = 587

@@ -1,11 +1,12 @@
 """The checks that a text job passes before any engine is called."""
 
 from tutti.core.engine_names import EngineName
-from tutti.core.errors import ErrorCode, LimitExceededError, ServiceError
+from tutti.core.errors import ErrorCode, LimitExceededError
 from tutti.core.plans import LimitName, Plan
 from tutti.schemas.translation import EngineMode
 from tutti.services.caller import Caller
 from tutti.services.context import ServiceContext
+from tutti.services.translation.service import select_engines
 
 
 def check_text_length(text: str, max_character_count: int) -> None:
@@ -17,14 +18,11 @@ def check_text_length(text: str, max_character_count: int) -> None:
 
 
 def check_engine_mode(context: ServiceContext, caller: Caller, engine_mode: EngineMode) -> None:
-    if not isinstance(engine_mode, EngineName):
-        return
-    if engine_mode not in caller.limits.engines:
+    if isinstance(engine_mode, EngineName) and engine_mode not in caller.limits.engines:
         message = f"engineMode={engine_mode} is not part of plan={caller.plan}"
         raise LimitExceededError(LimitName.ENGINES, message)
-    if engine_mode not in context.engines.configured_names:
-        message = f"engineMode={engine_mode} has no key on this server"
-        raise ServiceError(ErrorCode.ENGINE_NOT_CONFIGURED, message)
+    # Raises when none of the mode's engines has a key.
+    select_engines(context.engines, engine_mode, caller.limits.engines)
 
 
 async def enforce_daily_cap(context: ServiceContext, caller: Caller, character_count: int) -> None:

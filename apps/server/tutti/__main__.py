@@ -1,0 +1,3 @@
+from tutti.cli import app
+
+app(prog_name="tutti")
