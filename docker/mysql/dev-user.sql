@@ -1,0 +1,2 @@
+CREATE USER 'tutti'@'%' IDENTIFIED BY 'tutti';
+GRANT ALL ON `tutti%`.* TO 'tutti'@'%';
