@@ -22,6 +22,7 @@ from tutti.services.documents.docx.package import Package, open_package, write_p
 from tutti.services.documents.docx.page_count import estimate_page_count
 from tutti.services.documents.docx.run_formats import RunFormatTable
 from tutti.services.documents.docx.scripts import is_mostly_rtl
+from tutti.services.documents.docx.text_fitting import FontSizes, TextFitter
 from tutti.services.documents.docx.word_paragraphs import extract_word_paragraphs
 from tutti.services.documents.markup import strip_markup
 from tutti.services.documents.source_document import DocumentLimits, SourceDocument
@@ -52,25 +53,25 @@ class _WordDocument:
     def __init__(
         self, parts: Mapping[str, Element], base_archive: IO[bytes], page_count: int
     ) -> None:
-        self._parts = parts
         self._base_archive = base_archive
         self._units = _extract_units(list(parts.values()))
+        font_sizes = FontSizes(parts.values())
+        self._fitters = {name: TextFitter(root, font_sizes) for name, root in parts.items()}
         self.page_count = page_count
         self.segments = [unit.markup for unit in self._units]
-        text = strip_markup("".join(self.segments))
-        self.character_count = len(text)
-        self._is_rtl_source = is_mostly_rtl(text)
+        self._is_rtl_source = is_mostly_rtl(strip_markup("".join(self.segments)))
 
     def write_translation(
         self, translations: Sequence[str], target: Language, output_path: Path
     ) -> None:
         for unit, translation in zip(self._units, translations, strict=True):
             unit.apply_translation(translation, target)
-        xml_parts = (
-            (name, serialize_xml(adapt_layout(root, target, self._is_rtl_source)))
-            for name, root in self._parts.items()
-        )
-        write_package(self._base_archive, xml_parts, output_path)
+        write_package(self._base_archive, self._serialize_parts(target), output_path)
+
+    def _serialize_parts(self, target: Language) -> Iterator[tuple[str, bytes]]:
+        for name, fitter in self._fitters.items():
+            root = adapt_layout(fitter.fit_translation(), target, self._is_rtl_source)
+            yield name, serialize_xml(root)
 
 
 @contextmanager
@@ -80,8 +81,8 @@ def open_docx(path: Path, limits: DocumentLimits) -> Iterator[SourceDocument]:
         with open_package(path) as package:
             parts, page_count = _read_parts(package)
             limits.check_page_count(page_count)
+            limits.check_character_count(sum(map(_count_characters, parts.values())))
             document = _WordDocument(parts, base_archive, page_count)
-            limits.check_character_count(document.character_count)
             package.copy_parts(base_archive, excluded_names=parts.keys())
         yield document
 
@@ -100,7 +101,8 @@ def _read_parts(package: Package) -> tuple[dict[str, Element], int]:
         raise DocumentError(DocumentErrorCode.DAMAGED_FILE, "main part's root is not w:document")
     for edited_type in _EDITED_CONTENT_TYPES:
         for name, content_type in content_types.items():
-            if content_type == edited_type:
+            # Building blocks are not displayed, and have styles and numbering of their own.
+            if content_type == edited_type and "/glossary/" not in name:
                 parts[name] = package.parse_part(name)
 
     notes = [root for root in parts.values() if get_word_name(root) in ("footnotes", "endnotes")]
@@ -111,17 +113,19 @@ def _read_parts(package: Package) -> tuple[dict[str, Element], int]:
     return parts, estimate_page_count(parts[main_name], notes, properties)
 
 
+def _count_characters(root: Element) -> int:
+    labels = (*extract_labels(root), *extract_numbering_labels(root))
+    texts = root.itertext("{*}t", with_tail=False)
+    return sum(map(len, texts)) + sum(len(label.markup) for label in labels)
+
+
 def _extract_units(roots: Sequence[Element]) -> list[TextUnit]:
     formats = RunFormatTable()
     units: list[TextUnit] = []
     for root in roots:
         if next(root.iter(create_word_tags("altChunk")), None) is not None:
             raise DocumentError(DocumentErrorCode.EMBEDDED_CONTENT, "part holds a w:altChunk")
-        try:
-            units += extract_word_paragraphs(root, formats)
-        except RecursionError:
-            detail = "field nesting exceeds the recursion limit"
-            raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, detail) from None
+        units += extract_word_paragraphs(root, formats)
         units += extract_drawing_paragraphs(root)
         units += extract_labels(root)
     # Checked before the list labels are added, since an empty document can define some.

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from tutti.core.document_errors import DocumentError, DocumentErrorCode
 from tutti.services.documents.docx.inlines import (
     Container,
     Inline,
@@ -11,17 +12,19 @@ from tutti.services.documents.docx.inlines import (
     join_text,
 )
 from tutti.services.documents.docx.ooxml import get_word_attribute
+from tutti.services.documents.markup import contains_letter
 
 # The order_key of the pieces of a field that starts or ends in another paragraph or container.
 FIELD_ORDER_KEY = "field"
+MAX_FIELD_DEPTH = 50
 
 _FIELD_TYPE_PATTERN = re.compile(r"=|\w+")
 # fmt: off
 _COMPUTED_FIELD_TYPES = frozenset({
-    "=", "ADDIN", "AUTHOR", "AUTONUM", "AUTONUMLGL", "AUTONUMOUT", "CITATION", "CREATEDATE", "DATE",
-    "EDITTIME", "EQ", "FILENAME", "FILESIZE", "LASTSAVEDBY", "LISTNUM", "MERGEFIELD", "NOTEREF",
-    "NUMCHARS", "NUMPAGES", "NUMWORDS", "PAGE", "PAGEREF", "PRINTDATE", "REVNUM", "SAVEDATE",
-    "SECTION", "SECTIONPAGES", "SEQ", "SYMBOL", "TEMPLATE", "TIME", "USERINITIALS", "USERNAME",
+    "=", "ADDIN", "AUTHOR", "AUTONUM", "AUTONUMLGL", "AUTONUMOUT", "CITATION", "EDITTIME", "EQ",
+    "FILENAME", "FILESIZE", "LASTSAVEDBY", "LISTNUM", "MERGEFIELD", "NOTEREF", "NUMCHARS",
+    "NUMPAGES", "NUMWORDS", "PAGE", "PAGEREF", "REVNUM", "SECTION", "SECTIONPAGES", "SEQ", "SYMBOL",
+    "TEMPLATE", "USERINITIALS", "USERNAME",
 })
 # fmt: on
 
@@ -35,11 +38,11 @@ class _OpenField:
 def create_field(code: str, result: list[Inline]) -> Container:
     match = _FIELD_TYPE_PATTERN.search(code)
     field_type = match[0].upper() if match else ""
-    has_text = bool(join_text(result).strip())
+    has_words = contains_letter(join_text(result))
     return Container(
         result,
         is_link=field_type == "HYPERLINK",
-        is_translatable=has_text and field_type not in _COMPUTED_FIELD_TYPES,
+        is_translatable=has_words and field_type not in _COMPUTED_FIELD_TYPES,
     )
 
 
@@ -54,6 +57,9 @@ def group_fields(inlines: list[Inline]) -> list[Inline]:
         character_type = get_word_attribute(inline.element, "fldCharType")
         if character_type == "begin":
             open_fields.append(_OpenField(len(grouped) - 1))
+            if len(open_fields) > MAX_FIELD_DEPTH:
+                detail = f"field nesting exceeds MAX_FIELD_DEPTH={MAX_FIELD_DEPTH}"
+                raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, detail)
         elif character_type == "separate" and open_fields:
             open_fields[-1].result_index = len(grouped)
         elif character_type == "end" and open_fields:

@@ -7,22 +7,26 @@ from dataclasses import dataclass, replace
 from tutti.services.documents.docx.inlines import (
     Container,
     Inline,
+    Opaque,
     RunFormat,
     Text,
     iterate_texts,
     join_text,
 )
+from tutti.services.documents.docx.ooxml import get_local_name
 from tutti.services.documents.markup import (
     CloseTag,
     OpenTag,
     Placeholder,
     Token,
+    contains_letter,
     parse_markup,
     serialize_markup,
 )
 
 # Engines collapse the long sequences of spaces that align text or leave a blank to fill in.
 _LAYOUT_SPACE_PATTERN = re.compile(r"(\s{4,})")
+_SEPARATOR_NAMES = ("tab", "ptab", "br", "cr")
 
 
 @dataclass(slots=True)
@@ -70,7 +74,9 @@ class InlineSegment:
         for token in parse_markup(translation):
             match token:
                 case str():
-                    scopes[-1].children.append(Text(token, scopes[-1].format, is_translated=True))
+                    scopes[-1].children.append(
+                        Text(token, scopes[-1].format, uses_target_format=True)
+                    )
                 case Placeholder():
                     content = self._placeholders[token.id]
                     _find_scope(scopes, content.parent_id).children.extend(content.inlines)
@@ -144,7 +150,7 @@ class InlineSegment:
             if container is None:
                 container = replace(tag.container, children=[])
                 self._body.children.append(container)
-            if container.is_link and not _has_visible_text(container):
+            if container.is_link and not join_text([container]).strip():
                 container.children.append(Text(f" {join_text([tag.container])}", tag.format))
 
 
@@ -158,21 +164,37 @@ def _find_scope(scopes: list[_Scope], parent_id: int | None) -> _Scope:
 
 
 def _isolate_body(inlines: list[Inline]) -> Container:
-    """Wrap the innermost slice that holds all visible text in a container without XML."""
-    indexes = [index for index, inline in enumerate(inlines) if _has_visible_text(inline)]
-    first = inlines[indexes[0]]
-    if len(indexes) == 1 and isinstance(first, Container):
-        return _isolate_body(first.children)
-    body_slice = slice(indexes[0], indexes[-1] + 1)
+    """Wrap the innermost slice that holds all the sentences in a container without XML."""
+    body_slice = _find_body_slice(inlines)
     body = Container(inlines[body_slice])
+    # A typed list number beside the body follows the translation's direction.
+    for node in iterate_texts(inlines[: body_slice.start]):
+        node.uses_target_format = not node.text.isspace()
+    if len(body.children) == 1 and isinstance(only_child := body.children[0], Container):
+        return _isolate_body(only_child.children)
     inlines[body_slice] = [body]
     return body
 
 
-def _has_visible_text(inline: Inline) -> bool:
-    if isinstance(inline, Text):
-        return not inline.text.isspace()
-    return isinstance(inline, Container) and bool(join_text([inline]).strip())
+def _find_body_slice(inlines: list[Inline]) -> slice:
+    """Extend from the first and the last letter over other visible text, up to a tab or break."""
+    texts = [join_text([inline]) for inline in inlines]
+    letter_indexes = [index for index, text in enumerate(texts) if contains_letter(text)]
+
+    def extend_edge(edge_index: int, outward_indexes: range) -> int:
+        for index in outward_indexes:
+            inline = inlines[index]
+            if isinstance(inline, Opaque) and get_local_name(inline.element) in _SEPARATOR_NAMES:
+                break
+            if texts[index].strip():
+                edge_index = index
+        return edge_index
+
+    first_index, last_index = letter_indexes[0], letter_indexes[-1]
+    return slice(
+        extend_edge(first_index, range(first_index - 1, -1, -1)),
+        extend_edge(last_index, range(last_index + 1, len(inlines))) + 1,
+    )
 
 
 def _find_dominant_format(inlines: list[Inline]) -> RunFormat:

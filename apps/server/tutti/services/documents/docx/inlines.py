@@ -33,7 +33,7 @@ class RunFormat:
 class Text:
     text: str
     format: RunFormat
-    is_translated: bool = False
+    uses_target_format: bool = False
 
 
 @dataclass(slots=True, eq=False)

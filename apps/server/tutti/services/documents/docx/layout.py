@@ -7,7 +7,9 @@ from tutti.services.documents.docx.drawing_paragraphs import DRAWING_PARAGRAPH_T
 from tutti.services.documents.docx.ooxml import (
     Element,
     create_word_tags,
+    ensure_first_child,
     find_child,
+    get_child_value,
     get_namespace,
     get_word_attribute,
     get_word_name,
@@ -81,7 +83,11 @@ def _has_direction_properties(root: Element) -> bool:
 
 def _set_rtl_direction(root: Element, is_rtl_source: bool) -> None:
     for paragraph in list(root.iter(create_word_tags("p"))):
-        reset_child(_ensure_properties(paragraph), "bidi", PARAGRAPH_PROPERTY_ORDER)
+        properties = ensure_first_child(paragraph, "pPr")
+        # w:bidi would move text that its author aligned right by hand to the left.
+        is_aligned_by_hand = is_rtl_source and get_child_value(properties, "jc") == "right"
+        if not is_aligned_by_hand and not _only_anchors_shapes(paragraph):
+            reset_child(properties, "bidi", PARAGRAPH_PROPERTY_ORDER)
     _set_drawing_direction(root, is_rtl=True)
     if is_rtl_source:
         # Its author has already ordered the columns for right-to-left reading.
@@ -89,7 +95,23 @@ def _set_rtl_direction(root: Element, is_rtl_source: bool) -> None:
     for properties in list(root.iter(create_word_tags("tblPr"))):
         reset_child(properties, "bidiVisual", TABLE_PROPERTY_ORDER)
     for properties in list(root.iter(create_word_tags("sectPr"))):
-        reset_child(properties, "bidi", SECTION_PROPERTY_ORDER)
+        # It only orders columns, and LibreOffice misplaces shapes in a section that has it.
+        if _has_several_columns(properties):
+            reset_child(properties, "bidi", SECTION_PROPERTY_ORDER)
+            # LibreOffice shortens a right-to-left page that has an East Asian line grid.
+            remove_element(find_child(properties, "docGrid"))
+
+
+def _only_anchors_shapes(paragraph: Element) -> bool:
+    """LibreOffice mirrors the positions of a right-to-left paragraph's shapes, but not arrows."""
+    if next(paragraph.iter("{*}anchor"), None) is None:
+        return False
+    return not any((text.text or "").strip() for text in paragraph.iterfind("{*}r/{*}t"))
+
+
+def _has_several_columns(section_properties: Element) -> bool:
+    columns = find_child(section_properties, "cols")
+    return columns is not None and get_word_attribute(columns, "num") not in ("", "0", "1")
 
 
 def _set_ltr_direction(root: Element, is_rtl_source: bool) -> None:
@@ -101,15 +123,10 @@ def _set_ltr_direction(root: Element, is_rtl_source: bool) -> None:
 
 def _set_drawing_direction(root: Element, is_rtl: bool) -> None:
     for paragraph in list(root.iter(DRAWING_PARAGRAPH_TAGS)):
-        properties = _ensure_properties(paragraph)
+        properties = ensure_first_child(paragraph, "pPr")
         if (properties.get("rtl") in ("1", "true")) == is_rtl:
             continue
         properties.set("rtl", str(int(is_rtl)))
         # Unlike w:jc, DrawingML alignment does not follow the paragraph's direction.
         if (alignment := properties.get("algn")) in ("l", "r"):
             properties.set("algn", "r" if alignment == "l" else "l")
-
-
-def _ensure_properties(paragraph: Element) -> Element:
-    properties = find_child(paragraph, "pPr")
-    return reset_child(paragraph, "pPr", ("pPr",)) if properties is None else properties

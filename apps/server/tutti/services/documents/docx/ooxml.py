@@ -100,6 +100,11 @@ def reset_child(parent: Element, name: str, schema_order: Sequence[str]) -> Elem
     return child
 
 
+def ensure_first_child(parent: Element, name: str) -> Element:
+    child = find_child(parent, name)
+    return reset_child(parent, name, (name,)) if child is None else child
+
+
 @lru_cache(maxsize=4096)
 def _split_tag(tag: str) -> tuple[str, str]:
     namespace, brace, local_name = tag.rpartition("}")

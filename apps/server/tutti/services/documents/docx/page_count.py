@@ -26,7 +26,7 @@ _PAGE_COUNT_PATTERN = re.compile(r"[0-9]{1,6}")
 def estimate_page_count(
     main_root: Element, note_roots: Iterable[Element], application_properties: Element | None
 ) -> int:
-    text_width = sum(map(_measure_visible_text, (main_root, *note_roots)))
+    text_width = sum(map(measure_text_width, (main_root, *note_roots)))
     return max(
         _read_declared_page_count(application_properties),
         _count_page_breaks(main_root) + 1,
@@ -58,7 +58,8 @@ def _is_current(element: Element) -> bool:
     return next(element.iterancestors("{*}pPrChange", "{*}sectPrChange"), None) is None
 
 
-def _measure_visible_text(root: Element) -> int:
+def measure_text_width(root: Element) -> int:
+    """Return the width of the text in Latin letters, counting one branch of each alternative."""
     text_tags = create_word_tags("t")
     fallback_elements = {
         element

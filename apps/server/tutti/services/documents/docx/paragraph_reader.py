@@ -16,9 +16,7 @@ from tutti.services.documents.docx.run_merging import merge_runs
 
 NON_BREAKING_HYPHEN = "\u2011"
 
-_CONTAINER_NAMES = frozenset(
-    {"hyperlink", "ins", "moveTo", "sdt", "smartTag", "customXml", "dir", "bdo"}
-)
+_CONTAINER_NAMES = frozenset({"hyperlink", "ins", "moveTo", "sdt", "customXml", "dir", "bdo"})
 _DROPPED_RUN_CHILDREN = frozenset({"rPr", "lastRenderedPageBreak", "softHyphen"})
 _RANGE_MARKER_SUFFIX_PATTERN = re.compile(r"(?:Start|End)$")
 _SYMBOL_TEXT_PATTERN = re.compile(r"[\x00-\xff\uf000-\uf0ff]+")
@@ -33,6 +31,8 @@ def read_inlines(parent: Element, formats: RunFormatTable) -> list[Inline]:
         elif name in _CONTAINER_NAMES:
             children = read_inlines(get_content_element(child), formats)
             inlines.append(Container(children, child, is_link=name == "hyperlink"))
+        elif name == "smartTag":
+            inlines.extend(read_inlines(child, formats))
         elif name == "fldSimple":
             field = create_field(get_word_attribute(child, "instr"), read_inlines(child, formats))
             field.element = child

@@ -65,7 +65,7 @@ class ParagraphWriter:
         parent.append(opaque.element)
 
     def _write_text(self, parent: Element, node: Text) -> None:
-        if not node.is_translated:
+        if not node.uses_target_format:
             self._add_text(self._add_run(parent, node.format.properties), node.text)
             return
         for text, script_flag in split_by_script(node.text, self._target):

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from functools import partial
 
 from tutti.core.document_errors import DocumentError, DocumentErrorCode
@@ -25,7 +25,7 @@ MAX_RETRY_DELAY_SECONDS = 60
 
 @dataclass(slots=True)
 class BatchTranslator:
-    """Each piece goes through the engines in order, and last as plain text."""
+    """Each piece goes through the engines in order: in the batch, alone, and last as plain text."""
 
     chain: EngineChain
     pieces: Sequence[str]
@@ -43,7 +43,10 @@ class BatchTranslator:
             if all(is_input_error(error) for failed, error in errors if failed is engine)
         ]
         for piece in self._get_pending_pieces():
-            self._translations[piece] = await self._translate_plain_text(piece, working_engines)
+            if working_engines and len(self.pieces) > 1:
+                self._translations |= await replace(self, pieces=[piece]).translate_batch()
+            else:
+                self._translations[piece] = await self._translate_plain_text(piece, working_engines)
         return self._translations
 
     async def _translate_markup_with_retries(self) -> list[tuple[Engine, EngineError]]:
