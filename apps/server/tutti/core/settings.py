@@ -42,6 +42,7 @@ class Settings(DatabaseSettings):
     max_concurrent_text_jobs: int = 256
     max_sockets: int = 5_000
     max_sockets_per_ip: int = 100
+    max_uploads_per_ip: int = 32
 
     @field_validator("redis_url")
     @classmethod

@@ -47,6 +47,7 @@ class ServiceContext:
     text_job_limit: ConcurrencyLimit
     socket_limit: ConcurrencyLimit
     socket_limit_per_ip: ConcurrencyLimit
+    upload_limit_per_ip: ConcurrencyLimit
 
 
 @asynccontextmanager
@@ -70,4 +71,5 @@ async def open_service_context(dependencies: Dependencies) -> AsyncIterator[Serv
             text_job_limit=ConcurrencyLimit(settings.max_concurrent_text_jobs),
             socket_limit=ConcurrencyLimit(settings.max_sockets),
             socket_limit_per_ip=ConcurrencyLimit(settings.max_sockets_per_ip),
+            upload_limit_per_ip=ConcurrencyLimit(settings.max_uploads_per_ip),
         )

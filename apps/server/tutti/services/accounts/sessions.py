@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 
 from authlib.common.security import generate_token
 from authlib.oauth2 import OAuth2Error, ResourceProtector
-from authlib.oauth2.rfc6749 import TokenMixin
+from authlib.oauth2.rfc6749 import JsonRequest, TokenMixin
 from authlib.oauth2.rfc6750 import BearerTokenValidator
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
@@ -45,13 +45,6 @@ class UserSession(TokenMixin):
         return ""
 
 
-@dataclass
-class _AuthorizedRequest:
-    """The part of a request that authlib reads. A WebSocket sends its token in a message."""
-
-    headers: dict[str, str]
-
-
 class _SessionValidator(BearerTokenValidator[UserSession]):
     def __init__(self, session: Session) -> None:
         super().__init__()
@@ -79,7 +72,8 @@ def authenticate_session(session: Session, authorization: str) -> UserSession:
     """Return the session that an Authorization header value names."""
     protector = ResourceProtector[UserSession]()
     protector.register_token_validator(_SessionValidator(session))
-    request = _AuthorizedRequest({"Authorization": authorization})
+    # authlib reads only this header, so a WebSocket's token can take the same path.
+    request = JsonRequest("GET", "/", {"Authorization": authorization})
     try:
         return protector.validate_request(None, request)
     except OAuth2Error as error:
