@@ -37,6 +37,9 @@ def parse_xml(content: bytes) -> Element:
             DocumentErrorCode.COMPLEXITY_LIMIT if is_over_limit else DocumentErrorCode.DAMAGED_FILE,
             f"XML parser failed with code={error.code}",
         ) from None
+    # lxml does not raise for a namespace error when a warning follows it.
+    if parser.error_log.filter_from_errors():
+        raise DocumentError(DocumentErrorCode.DAMAGED_FILE, "part has a namespace error")
     if root.getroottree().docinfo.doctype:
         raise DocumentError(DocumentErrorCode.DAMAGED_FILE, "part declares a DTD")
     return root
