@@ -54,6 +54,14 @@ def test_malformed_xml_is_damaged_without_being_quoted(get_refusal):
     assert "secret" not in str(error)
 
 
+@pytest.mark.parametrize("length", [0, -20])
+def test_truncated_xml_is_damaged_after_many_tolerated_errors(get_refusal, length):
+    entries = read_zip(build_docx('<w:p xmlns:tag="urn:my smart tags"/>' * 200, BODY))
+    entries[MAIN_PART_NAME] = entries[MAIN_PART_NAME][:length]
+
+    assert get_refusal(build_zip(entries)).code == Code.DAMAGED_FILE
+
+
 def test_corrupt_picture_is_found_before_translation(get_refusal):
     content = build_zip(ENTRIES | {"word/media/image1.png": b"pixels"}, ZIP_STORED)
 

@@ -59,6 +59,12 @@ def test_entry_name_may_differ_in_case_and_separator(open_file, entry_name):
     assert open_file(build_zip(entries)).segments == ["Lease"]
 
 
+def test_malformed_namespace_uri_is_accepted(open_file):
+    body = BODY.replace("<w:p>", '<w:p xmlns:tag="urn:my smart tags">')
+
+    assert open_file(build_docx(body)).segments == ["Lease"]
+
+
 def test_strict_file_stays_strict(open_file):
     file = open_file(build_docx(BODY, namespace=STRICT_NAMESPACE))
 

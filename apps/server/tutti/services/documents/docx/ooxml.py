@@ -1,6 +1,7 @@
 """XML helpers that work on both Transitional and Strict OOXML."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from functools import lru_cache
 from typing import TypeAlias
 
@@ -25,23 +26,16 @@ XML_SPACE = "{http://www.w3.org/XML/1998/namespace}space"
 
 def parse_xml(content: bytes) -> Element:
     """Parse a part. Entities are never resolved, and a DTD is refused, as Word refuses it."""
+    # `recover` is for the malformed namespace URIs of real files; _check_errors refuses the rest.
     parser = etree.XMLParser(
-        resolve_entities=False, remove_comments=True, remove_pis=True, collect_ids=False
+        recover=True, resolve_entities=False, remove_comments=True, remove_pis=True
     )
-    try:
+    root = None
+    with suppress(etree.XMLSyntaxError):
         root = etree.fromstring(content, parser)
-    except etree.XMLSyntaxError as error:
-        is_over_limit = error.code == etree.ErrorTypes.ERR_RESOURCE_LIMIT
-        # The parser's message can quote document text, so the cause is not chained.
-        raise DocumentError(
-            DocumentErrorCode.COMPLEXITY_LIMIT if is_over_limit else DocumentErrorCode.DAMAGED_FILE,
-            f"XML parser failed with code={error.code}",
-        ) from None
-    # lxml does not raise for a namespace error when a warning follows it.
-    if parser.error_log.filter_from_errors():
-        raise DocumentError(DocumentErrorCode.DAMAGED_FILE, "part has a namespace error")
-    if root.getroottree().docinfo.doctype:
-        raise DocumentError(DocumentErrorCode.DAMAGED_FILE, "part declares a DTD")
+    _check_errors({error.type for error in parser.error_log.filter_from_errors()})
+    if root is None or root.getroottree().docinfo.doctype:
+        raise DocumentError(DocumentErrorCode.DAMAGED_FILE, "part is empty or declares a DTD")
     return root
 
 
@@ -106,6 +100,14 @@ def reset_child(parent: Element, name: str, schema_order: Sequence[str]) -> Elem
 def ensure_first_child(parent: Element, name: str) -> Element:
     child = find_child(parent, name)
     return reset_child(parent, name, (name,)) if child is None else child
+
+
+def _check_errors(error_types: set[int]) -> None:
+    """Report error types and not the parser's messages, which can quote document text."""
+    if etree.ErrorTypes.ERR_RESOURCE_LIMIT in error_types:
+        raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, "XML exceeds a parser limit")
+    if error_types - {etree.ErrorTypes.WAR_NS_URI}:
+        raise DocumentError(DocumentErrorCode.DAMAGED_FILE, f"XML has error_types={error_types}")
 
 
 @lru_cache(maxsize=4096)
