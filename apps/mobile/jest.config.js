@@ -12,6 +12,9 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     moduleNameMapper: {
+      // Metro loads this source file too. The CommonJS build has no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^axios$': require.resolve('axios'),
       '^lucide-react-native/icons/(.*)$': `${lucideDirectory}/icons/$1.js`,
     },

@@ -40,6 +40,10 @@
       textarea {
         field-sizing: content;
       }
+      /* A native header insets its buttons. */
+      div:has(> div > h1[aria-level='1']) {
+        margin-inline: 8px;
+      }
     </style>
   </head>
   <body>

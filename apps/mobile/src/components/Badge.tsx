@@ -1,21 +1,38 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { getLanguageHue, iconSize, radius, spacing, useTheme, type HueName } from '../theme';
 import { getLanguageName } from '../utils/languages';
 import { AppText } from './AppText';
 
+const SPIN_ANIMATION = {
+  animationName: {
+    from: { transform: [{ rotate: '0deg' }] },
+    to: { transform: [{ rotate: '360deg' }] },
+  },
+  animationDuration: 900,
+  animationTimingFunction: 'linear',
+  animationIterationCount: 'infinite',
+} as const;
+
 interface BadgeProps {
   label: string;
   hue?: HueName;
   icon?: LucideIcon;
+  isIconSpinning?: boolean;
 }
 
-export function Badge({ label, hue = 'grey', icon: Icon }: BadgeProps) {
+export function Badge({ label, hue = 'grey', icon: Icon, isIconSpinning = false }: BadgeProps) {
   const { text: color, tint } = useTheme().hues[hue];
+  const isMotionReduced = useReducedMotion();
   return (
     <View style={[styles.badge, { backgroundColor: tint }]}>
-      {Icon && <Icon size={iconSize.badge} color={color} />}
+      {Icon && (
+        <Animated.View style={isIconSpinning && !isMotionReduced && SPIN_ANIMATION}>
+          <Icon size={iconSize.badge} color={color} />
+        </Animated.View>
+      )}
       <AppText variant="badge" style={[styles.label, { color }]}>
         {label}
       </AppText>

@@ -4,7 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { radius, useTheme } from '../theme';
 
 const PULSE_ANIMATION = {
-  animationName: { to: { opacity: 0.45 } },
+  animationName: { to: { opacity: 0.55 } },
   animationDuration: 700,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

@@ -5,6 +5,8 @@ const BROKEN_WORD_END = /[^\s\d-][-\u00AD\u2010]$/;
 /** Thai, Lao, Burmese, Khmer, Japanese and Chinese. */
 const UNSPACED_CHARACTER = /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u3000-\u9FFF\uFF00-\uFFEF]/;
 
+/** Longer than any plan accepts. */
+const MAX_TEXT_LENGTH = 50_000;
 const MIN_WRAPPED_WORD_COUNT = 4;
 const MIN_WRAPPED_UNSPACED_LENGTH = 12;
 /** A wrapped line is at least this fraction of its paragraph's longest line. */
@@ -55,6 +57,7 @@ function joinParagraph(paragraph: string): string {
 
 /** Removes the line breaks of hard wrapping. Returns null when `text` has none. */
 export function joinWrappedLines(text: string): string | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
   const normalisedText = text.replace(/\r\n?/g, '\n');
   const joinedText = normalisedText.split(PARAGRAPH_SEPARATOR).map(joinParagraph).join('');
   return joinedText === normalisedText ? null : joinedText;

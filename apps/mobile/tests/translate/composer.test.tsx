@@ -168,6 +168,12 @@ describe('engine selector', () => {
     expect(labels).toEqual(['Combined', 'Gemini']);
   });
 
+  test('a language that the engine lacks is named before sending', async () => {
+    await renderApp();
+    setInput({ engineMode: 'google', targetLangs: ['es', 'hsb'] });
+    expect(screen.getByText('Google doesn’t offer Upper Sorbian.')).toBeOnTheScreen();
+  });
+
   test('a Premium engine opens the Paywall on the free plan', async () => {
     await renderApp();
     await pressButton('Engine: Combined');

@@ -16,6 +16,7 @@ interface LanguageListProps {
   onPressLanguage: (code: string) => void;
   isMultiSelect?: boolean;
   offersDetection?: boolean;
+  isLanguageOffered?: (code: string) => boolean;
   /** Shown above the languages while `query` is empty. */
   header?: ReactElement;
   contentContainerStyle?: StyleProp<ViewStyle>;
@@ -39,6 +40,7 @@ export function LanguageList({
   onPressLanguage,
   isMultiSelect = false,
   offersDetection = false,
+  isLanguageOffered = () => true,
   header,
   contentContainerStyle,
 }: LanguageListProps) {
@@ -50,16 +52,16 @@ export function LanguageList({
     ),
   );
   const isSearching = query.trim() !== '';
-  const items = isSearching
-    ? buildSection(
-        '',
-        searchLanguages(query).map(({ code }) => code),
-      )
+  const sections = isSearching
+    ? [{ title: '', codes: searchLanguages(query).map(({ code }) => code) }]
     : [
-        ...buildSection('', offersDetection ? [AUTO_DETECT] : []),
-        ...buildSection('Recent', recentCodes),
-        ...buildSection('All languages', ALL_CODES),
+        { title: '', codes: offersDetection ? [AUTO_DETECT] : [] },
+        { title: 'Recent', codes: recentCodes },
+        { title: 'All languages', codes: ALL_CODES },
       ];
+  const items = sections.flatMap(({ title, codes }) =>
+    buildSection(title, codes.filter(isLanguageOffered)),
+  );
 
   return (
     <FlatList
@@ -73,6 +75,7 @@ export function LanguageList({
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={contentContainerStyle}
       ListHeaderComponent={isSearching ? null : header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <View>
           <EmptyState
@@ -104,6 +107,7 @@ export function LanguageList({
 }
 
 const styles = StyleSheet.create({
+  header: { marginBottom: 6 },
   firstCell: {
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,

@@ -1,11 +1,11 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import { View } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
 import { LanguageTile } from '../../components/LanguageTile';
 import { ListRow } from '../../components/ListRow';
-import { useTheme } from '../../theme';
+import { createThemedStyles, radius, useTheme } from '../../theme';
 import { AUTO_DETECT, findLanguage, getLanguageName } from '../../utils/languages';
 
 interface LanguageRowProps {
@@ -34,24 +34,29 @@ function getRowContent(code: string) {
 }
 
 export function LanguageRow({ code, isSelected, isMultiSelect, onPress }: LanguageRowProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const content = getRowContent(code);
   const rowProps = { ...content, 'aria-label': content.title, onPress: () => onPress(code) };
   if (!isMultiSelect) return <ListRow {...rowProps} isSelected={isSelected} />;
 
-  const Icon = isSelected ? CircleCheck : Circle;
-  return (
-    <ListRow
-      {...rowProps}
-      role="checkbox"
-      aria-checked={isSelected}
-      trailing={
-        <Icon
-          size={24}
-          color={isSelected ? colors.accent : colors.outline}
-          strokeWidth={isSelected ? 2 : 1.5}
-        />
-      }
-    />
+  const checkbox = (
+    <View style={[styles.checkbox, isSelected && styles.checked]}>
+      {isSelected && <Check size={14} strokeWidth={3} color={colors.onFill} />}
+    </View>
   );
+  return <ListRow {...rowProps} role="checkbox" aria-checked={isSelected} trailing={checkbox} />;
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  checkbox: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radius.round,
+    borderColor: colors.outline,
+  },
+  checked: { borderWidth: 0, backgroundColor: colors.accentFill },
+}));

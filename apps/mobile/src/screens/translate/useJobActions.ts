@@ -11,10 +11,12 @@ import { findExceededLimit } from '../../utils/jobLimits';
 export function useJobActions() {
   const handleLimit = useLimitHandler();
 
-  function handleRefusal(): void {
-    const { requestError } = useTranslationStore.getState();
-    if (requestError instanceof ApiError && requestError.limitName)
-      handleLimit(requestError.limitName);
+  async function handleRefusal(request: Promise<void>): Promise<void> {
+    const jobId = useTranslationStore.getState().job?.id;
+    await request;
+    const { job, requestError } = useTranslationStore.getState();
+    const limitName = requestError instanceof ApiError && requestError.limitName;
+    if (limitName && job?.id === jobId) handleLimit(limitName);
   }
 
   async function translateInput(): Promise<void> {
@@ -24,14 +26,11 @@ export function useJobActions() {
     const remainingCount = isResend(input) ? Infinity : selectRemainingCharacterCount(usage);
     const exceededLimit = findExceededLimit(input, usage.limits, remainingCount);
     if (exceededLimit) return handleLimit(exceededLimit);
-    await useTranslationStore.getState().translateInput();
-    handleRefusal();
+    await handleRefusal(useTranslationStore.getState().translateInput());
   }
 
-  async function retryJob(): Promise<void> {
-    await useTranslationStore.getState().retryJob();
-    handleRefusal();
-  }
-
-  return { translateInput, retryJob };
+  return {
+    translateInput,
+    retryJob: () => handleRefusal(useTranslationStore.getState().retryJob()),
+  };
 }

@@ -10,15 +10,22 @@ import { selectRemainingCharacterCount, useUsageStore } from '../../../stores/us
 import { countCharacters } from '../../../utils/characters';
 import { getEngineLabel } from '../../../utils/engines';
 import { getLimitMessage } from '../../../utils/errorMessages';
-import { formatCount, formatNumber } from '../../../utils/formatting';
+import { formatCount, formatList, formatNumber } from '../../../utils/formatting';
 import { countBilledCharacters, findExceededLimit } from '../../../utils/jobLimits';
+import { findLanguage, getLanguageName } from '../../../utils/languages';
 import { joinWrappedLines } from '../../../utils/lineJoining';
+
+const USE_COMBINED_ACTION = {
+  label: 'Use Combined',
+  onPress: () => useComposerStore.getState().updateInput({ engineMode: 'combined' }),
+};
 
 /** What the user should know about the composer's input before sending it. */
 export function InputNotices() {
   return (
     <>
       <LimitNotice />
+      <UnsupportedLanguageNotice />
       <JoinLinesOffer />
     </>
   );
@@ -50,10 +57,7 @@ function LimitNotice() {
       case 'engines':
         return {
           message: `${getEngineLabel(input.engineMode)} is part of Premium.`,
-          action: {
-            label: 'Use Combined',
-            onPress: () => input.updateInput({ engineMode: 'combined' }),
-          },
+          action: USE_COMBINED_ACTION,
         };
       case 'characters_per_job': {
         const excessCount = countCharacters(input.sourceText) - limits.charactersPerJob;
@@ -71,6 +75,22 @@ function LimitNotice() {
   }
 
   return <Banner {...describeLimit(exceededLimit)} />;
+}
+
+function UnsupportedLanguageNotice() {
+  const { engineMode, sourceLang, targetLangs } = useComposerStore();
+  if (engineMode === 'combined') return null;
+  const unsupportedCodes = [...new Set([sourceLang, ...targetLangs])].filter(
+    (code) => findLanguage(code)?.engines.includes(engineMode) === false,
+  );
+  if (unsupportedCodes.length === 0) return null;
+  const names = formatList(unsupportedCodes.map(getLanguageName));
+  return (
+    <Banner
+      message={`${getEngineLabel(engineMode)} doesn’t offer ${names}.`}
+      action={USE_COMBINED_ACTION}
+    />
+  );
 }
 
 function JoinLinesOffer() {

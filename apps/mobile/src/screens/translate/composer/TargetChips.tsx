@@ -1,18 +1,26 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { Chip, CHIP_GAP, ChipRow } from '../../../components/Chip';
+import { Chip, CHIP_GAP } from '../../../components/Chip';
 import { LanguageChip } from '../../../components/LanguageChip';
 import { Touchable } from '../../../components/Touchable';
 import { useLanguagePicker } from '../../../hooks/useLanguagePicker';
 import { useComposerStore } from '../../../stores/composerStore';
-import { createThemedStyles, radius, useTheme } from '../../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  typography,
+  useTheme,
+} from '../../../theme';
 import { playLightHaptic } from '../../../utils/haptics';
 import { getLanguageName } from '../../../utils/languages';
 
+const LONG_PRESS_DELAY_MS = 230;
 const DRAG_ACTIVATION_DELAY_MS = 250;
-const ADD_BUTTON_KEY = 'add';
 
 function setTargets(targetLangs: string[]): void {
   useComposerStore.getState().updateInput({ targetLangs });
@@ -25,76 +33,96 @@ function moveTarget(fromIndex: number, toIndex: number): void {
   AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${targetLangs.length}`);
 }
 
-function getMoveActions(index: number, targetCount: number) {
-  return [
-    ...(index > 0 ? [{ name: 'moveEarlier', label: 'Move earlier' }] : []),
-    ...(index < targetCount - 1 ? [{ name: 'moveLater', label: 'Move later' }] : []),
-  ];
-}
-
+/** One scrolling row, so that ten targets take no more height than three. */
 export function TargetChips() {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { pickTargets } = useLanguagePicker();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const targetLangs = useComposerStore((state) => state.targetLangs);
   const openPicker = () => pickTargets({ selectedCodes: targetLangs, onSelect: setTargets });
 
   if (targetLangs.length === 0) {
     return (
-      <ChipRow style={styles.row}>
+      <View style={styles.row}>
         <Chip hue="blue" icon={Plus} label="Add languages" onPress={openPicker} />
-      </ChipRow>
+      </View>
     );
   }
   return (
     <View style={styles.row}>
-      <Sortable.Flex
-        columnGap={CHIP_GAP}
-        customHandle
-        dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
-        activeItemShadowOpacity={0}
-        itemEntering={null}
-        itemExiting={null}
-        onOrderChange={playLightHaptic}
-        onDragEnd={({ fromIndex, toIndex }) => moveTarget(fromIndex, toIndex)}
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
       >
-        {targetLangs.map((code, index) => (
-          <Sortable.Handle key={code}>
-            <LanguageChip
-              code={code}
-              aria-label={`Target language: ${getLanguageName(code)}`}
-              accessibilityActions={getMoveActions(index, targetLangs.length)}
-              onAccessibilityAction={({ nativeEvent }) =>
-                moveTarget(index, index + (nativeEvent.actionName === 'moveEarlier' ? -1 : 1))
-              }
-              onPress={openPicker}
-              // A long press starts the drag. Handling it keeps the drop from counting as a press.
-              delayLongPress={DRAG_ACTIVATION_DELAY_MS - 20}
-              onLongPress={playLightHaptic}
-            />
-          </Sortable.Handle>
-        ))}
-        <Sortable.Handle key={ADD_BUTTON_KEY} mode="fixed-order">
-          <Touchable aria-label="Add languages" onPress={openPicker}>
-            <View style={styles.addButton}>
-              <Plus size={18} color={colors.accent} />
-            </View>
-          </Touchable>
-        </Sortable.Handle>
-      </Sortable.Flex>
+        <Sortable.Grid
+          rows={1}
+          rowHeight={MIN_TOUCH_SIZE + typography.label.lineHeight * Math.max(0, fontScale - 1)}
+          columnGap={CHIP_GAP}
+          data={targetLangs}
+          renderItem={({ item }) => <TargetChip code={item} onPress={openPicker} />}
+          scrollableRef={scrollViewRef}
+          autoScrollDirection="horizontal"
+          autoScrollMaxOverscroll={0}
+          overDrag="horizontal"
+          enableActiveItemSnap={false}
+          dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
+          activeItemShadowOpacity={0}
+          itemEntering={null}
+          itemExiting={null}
+          onOrderChange={playLightHaptic}
+          onDragEnd={({ fromIndex, toIndex }) => moveTarget(fromIndex, toIndex)}
+        />
+      </Animated.ScrollView>
+      <Touchable aria-label="Add languages" onPress={openPicker}>
+        <View style={styles.addButton}>
+          <Plus size={18} color={colors.accent} />
+        </View>
+      </Touchable>
     </View>
   );
 }
 
+function TargetChip({ code, onPress }: { code: string; onPress: () => void }) {
+  const targetLangs = useComposerStore((state) => state.targetLangs);
+  const index = targetLangs.indexOf(code);
+  return (
+    <LanguageChip
+      code={code}
+      aria-label={`Target language: ${getLanguageName(code)}`}
+      accessibilityActions={[
+        ...(index > 0 ? [{ name: 'moveEarlier', label: 'Move earlier' }] : []),
+        ...(index < targetLangs.length - 1 ? [{ name: 'moveLater', label: 'Move later' }] : []),
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveTarget(index, nativeEvent.actionName === 'moveEarlier' ? index - 1 : index + 1)
+      }
+      onPress={onPress}
+      // Handling the long press keeps the end of a drag from counting as a press.
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onLongPress={playLightHaptic}
+    />
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Offsets the part of the chips' touch targets that is not drawn.
-  row: { marginVertical: -5, zIndex: 1 },
+  // The margin offsets the part of the chips' touch targets that is not drawn.
+  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -5 },
+  scrollView: { flexGrow: 0, flexShrink: 1, marginLeft: -spacing.lg },
+  chips: { paddingLeft: spacing.lg, paddingRight: CHIP_GAP },
   addButton: {
-    width: 40,
     height: 34,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.card,
+    // Fades out the chips that scroll under the button.
+    boxShadow: `-2px 0 4px 5px ${colors.page}`,
   },
 }));

@@ -13,13 +13,23 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ targetLang, badge, menu }: CardHeaderProps) {
+  const fullName = getLanguageName(targetLang);
+  // "Portuguese (Brazil)" takes two lines, which leaves room for the badge.
+  const [name, variant] = fullName.split(/ \(|\)/);
   return (
     <View style={styles.header}>
       <LanguageTile code={targetLang} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="cardTitle" style={styles.name}>
-          {getLanguageName(targetLang)}
-        </AppText>
+        <View style={styles.name}>
+          <AppText role="heading" aria-label={fullName} variant="cardTitle">
+            {name}
+          </AppText>
+          {variant !== undefined && (
+            <AppText aria-hidden variant="secondary" style={styles.variant}>
+              {variant}
+            </AppText>
+          )}
+        </View>
         {badge}
       </View>
       {menu && <View style={styles.menu}>{menu}</View>}
@@ -35,11 +45,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
     rowGap: 2,
     paddingLeft: spacing.sm,
     paddingVertical: spacing.xs,
   },
   name: { flexShrink: 1 },
+  variant: { marginTop: -3 },
   menu: { marginLeft: -2, marginRight: -spacing.md },
 });

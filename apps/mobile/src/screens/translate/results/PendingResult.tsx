@@ -22,7 +22,7 @@ export function PendingResult({ targetLang, draft }: PendingResultProps) {
     <>
       <CardHeader
         targetLang={targetLang}
-        badge={draft && <Badge icon={LoaderCircle} label="Refining…" />}
+        badge={draft && <Badge icon={LoaderCircle} isIconSpinning label="Refining…" />}
       />
       {draft ? (
         <>
