@@ -18,6 +18,7 @@ from tutti.services.documents.pdf.text.hyphenation import LineJoiner
 from tutti.services.documents.pdf.text.model import Block, PageText, Piece
 from tutti.services.documents.pdf.text.segment import Segment
 from tutti.services.documents.pdf.typesetting.stamping import Stamper
+from tutti.services.documents.pdf.typesetting.typesetter import Typesetter
 from tutti.services.documents.source_document import DocumentLimits, SourceDocument
 
 MAX_DECODED_STREAM_BYTES = 32 * MEBIBYTE
@@ -70,7 +71,7 @@ class _PdfDocument:
         pieces_by_block: dict[Block, list[Piece]] = {}
         for paragraph, translation in zip(self._paragraphs, translations, strict=False):
             pieces_by_block |= paragraph.distribute_translation(translation)
-        self._stamper.stamp_translation(pieces_by_block, target)
+        self._stamper.stamp_translation(Typesetter(pieces_by_block, target))
         self._pdf.Root.Lang = target.code
         with _convert_library_errors():
             self._pdf.save(

@@ -12,7 +12,7 @@ from typing import Generic, NamedTuple, Protocol, TypeVar
 
 Point = tuple[float, float]
 
-INDEX_BAND_HEIGHT = 16.0
+INDEX_BAND_HEIGHT = 24.0
 MAX_COORDINATE = 15_000.0
 
 
@@ -94,8 +94,20 @@ class Box(NamedTuple):
 
     def transform(self, matrix: Matrix) -> "Box":
         left, top, right, bottom = self
-        corners = (left, top), (right, top), (right, bottom), (left, bottom)
-        return enclose_points([matrix.transform_point(x, y) for x, y in corners])
+        a, b, c, d, e, f = matrix
+        xs = (
+            left * a + top * c,
+            right * a + top * c,
+            left * a + bottom * c,
+            right * a + bottom * c,
+        )
+        ys = (
+            left * b + top * d,
+            right * b + top * d,
+            left * b + bottom * d,
+            right * b + bottom * d,
+        )
+        return Box(min(xs) + e, min(ys) + f, max(xs) + e, max(ys) + f)
 
 
 def enclose_points(points: Sequence[Point]) -> Box:
@@ -137,15 +149,17 @@ class BoxIndex(Generic[Item]):
             self.add_item(item)
 
     def add_item(self, item: Item) -> None:
-        entry = (item.box, item)
-        for band in _get_bands(item.box):
-            self._bands[band].append(entry)
+        box = item.box
+        for band in _get_bands(box):
+            self._bands[band].append((box, item))
 
     def discard_item(self, item: Item) -> None:
         for band in _get_bands(item.box):
             self._bands[band] = [entry for entry in self._bands[band] if entry[1] != item]
 
     def find_overlapping(self, box: Box) -> list[Item]:
+        if not self._bands:
+            return []
         left, top, right, bottom = box
         matches = {
             id(item): item
@@ -159,4 +173,4 @@ class BoxIndex(Generic[Item]):
 
 def _get_bands(box: Box) -> range:
     top, bottom = max(box.top, -MAX_COORDINATE), min(box.bottom, MAX_COORDINATE)
-    return range(int(top // INDEX_BAND_HEIGHT), int(bottom // INDEX_BAND_HEIGHT) + 1)
+    return range(int(top / INDEX_BAND_HEIGHT), int(bottom / INDEX_BAND_HEIGHT) + 1)

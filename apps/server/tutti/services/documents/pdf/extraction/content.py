@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from enum import Enum, auto
+from typing import NamedTuple
 
 from pikepdf import ContentStreamInlineImage, ContentStreamInstruction, Object
 
@@ -34,14 +35,13 @@ class Paint:
     rgb: Rgb = BLACK
 
 
-@dataclass
-class GraphicsState:
-    """The parameters that `q` saves. A state is never changed: operators replace it."""
+class GraphicsState(NamedTuple):
+    """The parameters that `q` saves."""
 
     clip: Box
     fill: Paint
     stroke: Paint
-    matrix: Matrix = field(default_factory=Matrix)
+    matrix: Matrix = Matrix()
     opacity: float = 1
     line_width: float = 1
     font: Font | None = None

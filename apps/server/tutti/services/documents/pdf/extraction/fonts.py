@@ -29,6 +29,7 @@ _SERIF_NAME = re.compile(
     r"(?i)serif|times|(?<!-)roman|nimbusrom|georgia|garamond|cambria|palat|pallad|minion|bookman"
     r"|antiqua|century|baskerv|caslon|charter|libertin|melior|merriw|playfair|utopia|stix|termes"
     r"|pagella|mincho|ming|song|simsun|batang|naskh|^(cm|sf|ec)[a-z]{1,4}\d"
+    r"|#cb#ce|#e5#ae#8b|#96#be#92#a9"  # 宋 in GBK and UTF-8, and 明朝 in Shift JIS
 )
 _SYMBOLIC_NAME = re.compile(
     r"(?i)math|^(cm(mi|sy|ex|bsy)|ms[ab]m|eu[fsre][mbx]|rsfs|stmary|wasy|lasy|bbm|dsrom|xy[a-z]+\d"

@@ -1,6 +1,5 @@
 """Walks a page's content streams and records where each text run and graphic is drawn."""
 
-from contextlib import suppress
 from dataclasses import replace
 
 import pikepdf
@@ -84,40 +83,50 @@ class _Interpreter:
             if operator in _PATH_OPERATORS:
                 self._path.append((operator, self._stream.instructions[index]))
                 continue
-            # Viewers skip an operator whose operands are malformed.
-            with suppress(TypeError, ValueError, IndexError):
-                self._run_operator(index, operator, get_operands(self._stream.instructions[index]))
+            try:
+                self._run_operator(index, operator)
+            except (TypeError, ValueError, IndexError):
+                # Viewers skip an operator whose operands are malformed.
+                continue
 
-    def _run_operator(self, index: int, operator: str, operands: list[Object]) -> None:
+    def _run_operator(self, index: int, operator: str) -> None:
+        instruction = self._stream.instructions[index]
         match operator:
-            case "Tj" | "TJ" | "'" | '"':
-                self._show_text(index, operator, operands)
-            case "BT" | "Tm" | "Td" | "TD" | "T*":
-                self._start_line(operator, [float(operand) for operand in operands])
-            case "Tf":
-                font = self._cache.get_font(self._get_resource("/Font", operands[0]))
-                self._state = replace(self._state, font=font, font_size=float(operands[1]))
-                self._stream.fonts[index] = font
             case "q":
                 self._saved_states.append(self._state)
             case "Q":
                 self._state = self._saved_states.pop()
+            case _ if operator in STATE_OPERATORS:
+                self._state = apply_state_operator(
+                    self._state,
+                    operator,
+                    get_operands(instruction),
+                    self._stream.resources,
+                    self._cache,
+                )
+            case "Tj" | "TJ" | "'" | '"':
+                self._show_text(index, operator, get_operands(instruction))
+            case "BT" | "Tm" | "Td" | "TD" | "T*":
+                self._start_line(operator, [*map(float, get_operands(instruction))])
+            case "Tf":
+                self._set_font(index, *get_operands(instruction))
+            case _ if operator == "n" or operator in paths.PAINT_OPERATORS:
+                self._end_path(index, paths.PAINT_OPERATORS.get(operator))
             case "BMC" | "BDC":
-                self._begin_marked_content(operands[1] if len(operands) > 1 else None)
+                self._begin_marked_content(*get_operands(instruction)[1:2])
             case "EMC" if len(self._marked_contents) > 1:
                 self._marked_contents.pop()
             case "Do":
-                self._draw_xobject(index, self._get_resource("/XObject", operands[0]))
+                self._draw_xobject(index, self._get_resource("/XObject", instruction.operands[0]))
             case "INLINE IMAGE":
                 self._add_graphic(GraphicKind.IMAGE, UNIT_SQUARE.transform(self._state.matrix))
             case "sh":
                 self._add_graphic(GraphicKind.SHADING, self._state.clip)
-            case _ if operator == "n" or operator in paths.PAINT_OPERATORS:
-                self._end_path(index, paths.PAINT_OPERATORS.get(operator))
-            case _ if operator in STATE_OPERATORS:
-                self._state = apply_state_operator(
-                    self._state, operator, operands, self._stream.resources, self._cache
-                )
+
+    def _set_font(self, index: int, name: Object, size: Object) -> None:
+        font = self._cache.get_font(self._get_resource("/Font", name))
+        self._state = self._state._replace(font=font, font_size=float(size))
+        self._stream.fonts[index] = font
 
     def _get_resource(self, category: str, name: Object) -> Object | None:
         return get_dictionary(self._stream.resources, category).get(Name(name))
@@ -129,13 +138,13 @@ class _Interpreter:
             x, y = (0, -self._state.leading) if operator == "T*" else numbers
             self._line_matrix = Matrix(e=x, f=y).multiply(self._line_matrix)
             if operator == "TD":
-                self._state = replace(self._state, leading=-y)
+                self._state = self._state._replace(leading=-y)
         self._is_at_line_start = True
 
     def _show_text(self, index: int, operator: str, operands: list[Object]) -> None:
         if operator == '"':
-            self._state = replace(
-                self._state, word_spacing=float(operands[0]), character_spacing=float(operands[1])
+            self._state = self._state._replace(
+                word_spacing=float(operands[0]), character_spacing=float(operands[1])
             )
         if operator in ("'", '"'):
             self._start_line("T*", [])
@@ -162,7 +171,7 @@ class _Interpreter:
         self._stream.text_runs[index] = run
         self._page.text_runs.append(run)
 
-    def _begin_marked_content(self, properties: Object | None) -> None:
+    def _begin_marked_content(self, properties: Object | None = None) -> None:
         current = self._marked_contents[-1]
         if isinstance(properties, Name):
             properties = self._get_resource("/Properties", properties)
@@ -188,7 +197,7 @@ class _Interpreter:
                 painted_box = paths.add_stroke_width(box, self._state) if is_stroked else box
                 self._add_graphic(kind, painted_box, self._stream.paths.get(index))
         if is_clip and boxes:
-            self._state = replace(self._state, clip=self._state.clip.clip_to(enclose_boxes(boxes)))
+            self._state = self._state._replace(clip=self._state.clip.clip_to(enclose_boxes(boxes)))
 
     def _add_graphic(self, kind: GraphicKind, box: Box, path: PaintedPath | None = None) -> None:
         state = self._state
@@ -215,9 +224,9 @@ class _Interpreter:
             detail = f"forms are nested deeper than MAX_FORM_DEPTH={MAX_FORM_DEPTH}"
             raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, detail)
         matrix = Matrix(*get_numbers(form, "/Matrix")).multiply(self._state.matrix)
-        state = replace(self._state, matrix=matrix)
+        state = self._state._replace(matrix=matrix)
         if box := get_box(form, "/BBox"):
-            state = replace(state, clip=state.clip.clip_to(box.transform(matrix)))
+            state = state._replace(clip=state.clip.clip_to(box.transform(matrix)))
         stream = _parse_stream(form, get_dictionary(form, "/Resources") or self._stream.resources)
         self._stream.forms[index] = stream
         _Interpreter(

@@ -24,7 +24,9 @@ def measure_subpaths(path: Sequence[tuple[str, Instruction]], state: GraphicsSta
     """Return the bounds of each subpath's control points, in page coordinates."""
     subpaths: list[list[Point]] = [[]]
     for operator, instruction in path:
-        numbers = [float(operand) for operand in get_operands(instruction)]
+        if operator == "h" or operator in CLIP_OPERATORS:
+            continue
+        numbers = [*map(float, get_operands(instruction))]
         if operator == "re":
             x, y, width, height = numbers
             numbers = [x, y, x + width, y, x + width, y + height, x, y + height]

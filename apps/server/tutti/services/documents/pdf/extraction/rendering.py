@@ -3,10 +3,11 @@
 import math
 from contextlib import closing
 from pathlib import Path
+from statistics import median_low
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_api
-from PIL import Image, ImageChops, ImageStat
+from PIL import Image, ImageChops
 
 from tutti.services.documents.pdf.extraction.content import PageContent, Rgb
 from tutti.services.documents.pdf.extraction.interpreter import MAX_FORM_DEPTH
@@ -17,6 +18,7 @@ MIN_VISIBLE_DIFFERENCE = 6
 MIN_INK_CONTRAST = 50
 # Ink darkens the median of a word's box, so paper is sampled this many points around it too.
 PAPER_SAMPLE_MARGIN = 3
+PAPER_SAMPLE_GRID = (9, 9)
 
 
 class PageRendering:
@@ -47,7 +49,9 @@ class PageRendering:
 
     def get_background_color(self, box: Box) -> Rgb:
         sample_box = box.expand(PAPER_SAMPLE_MARGIN, PAPER_SAMPLE_MARGIN)
-        red, green, blue = ImageStat.Stat(self._crop_image(self._background, sample_box)).median
+        sample = self._crop_image(self._background, sample_box)
+        pixels = sample.resize(PAPER_SAMPLE_GRID, Image.Resampling.NEAREST).tobytes()
+        red, green, blue = (median_low(pixels[channel::3]) for channel in range(3))
         return red, green, blue
 
     def _crop_image(self, image: Image.Image, box: Box) -> Image.Image:

@@ -1,7 +1,5 @@
 """The operators that only change the graphics state."""
 
-from dataclasses import replace
-
 from pikepdf import Dictionary, Name, Object
 
 from tutti.services.documents.pdf.extraction.content import GraphicsState, Paint
@@ -25,10 +23,10 @@ def apply_state_operator(
     cache: ResourceCache,
 ) -> GraphicsState:
     if operator in _FILL_OPERATORS:
-        return replace(state, fill=_read_paint(state.fill, operator, operands, resources, cache))
+        return state._replace(fill=_read_paint(state.fill, operator, operands, resources, cache))
     if operator in _STROKE_OPERATORS:
         stroke = _read_paint(state.stroke, operator.lower(), operands, resources, cache)
-        return replace(state, stroke=stroke)
+        return state._replace(stroke=stroke)
     if operator == "gs":
         parameters = get_dictionary(resources, "/ExtGState").get(Name(operands[0]))
         return _apply_parameter_dictionary(state, parameters, cache)
@@ -38,21 +36,21 @@ def apply_state_operator(
 def _set_parameter(state: GraphicsState, operator: str, numbers: list[float]) -> GraphicsState:
     match operator:
         case "cm":
-            return replace(state, matrix=Matrix(*numbers).multiply(state.matrix))
+            return state._replace(matrix=Matrix(*numbers).multiply(state.matrix))
         case "w":
-            return replace(state, line_width=numbers[0])
+            return state._replace(line_width=numbers[0])
         case "Tc":
-            return replace(state, character_spacing=numbers[0])
+            return state._replace(character_spacing=numbers[0])
         case "Tw":
-            return replace(state, word_spacing=numbers[0])
+            return state._replace(word_spacing=numbers[0])
         case "Tz":
-            return replace(state, horizontal_scale=numbers[0] / 100)
+            return state._replace(horizontal_scale=numbers[0] / 100)
         case "TL":
-            return replace(state, leading=numbers[0])
+            return state._replace(leading=numbers[0])
         case "Ts":
-            return replace(state, rise=numbers[0])
+            return state._replace(rise=numbers[0])
         case _:
-            return replace(state, render_mode=int(numbers[0]))
+            return state._replace(render_mode=int(numbers[0]))
 
 
 def _apply_parameter_dictionary(
@@ -62,9 +60,8 @@ def _apply_parameter_dictionary(
         return state
     if font_and_size := get_array(parameters, "/Font"):
         font, size = font_and_size
-        state = replace(state, font=cache.get_font(font), font_size=float(size))
-    return replace(
-        state,
+        state = state._replace(font=cache.get_font(font), font_size=float(size))
+    return state._replace(
         opacity=min(1, max(0, get_number(parameters, "/ca", state.opacity))),
         line_width=get_number(parameters, "/LW", state.line_width),
     )

@@ -31,8 +31,13 @@ MIN_LIGHT_PAPER_LEVEL = 110
 def select_readable_words(words: Sequence[Word], content: PageContent, path: Path) -> list[Word]:
     """Return the words that a reader sees, as text or in a scan, and mark the others as removed."""
     areas = BoxIndex(item for item in content.graphics if item.kind is not GraphicKind.STROKE)
-    hidden_words = {word for word in words if _is_clipped(word)}
-    suspects = [word for word in words if word not in hidden_words and _may_be_hidden(word, areas)]
+    hidden_words, suspects = set(), []
+    for word in words:
+        center = _get_center(word)
+        if _is_clipped(word, center):
+            hidden_words.add(word)
+        elif _may_be_hidden(word, areas.find_overlapping(center)):
+            suspects.append(word)
     if suspects:
         rendering = PageRendering(path, content)
         unseen_words = [
@@ -66,9 +71,9 @@ def _get_core_box(word: Word) -> Box:
     return box.expand(-box.width / 8, -box.height / 8).transform(get_reading_matrix(word.angle))
 
 
-def _is_clipped(word: Word) -> bool:
+def _is_clipped(word: Word, center: Box) -> bool:
     clip = word.glyphs[0].state.clip
-    return not (clip.overlaps(_get_center(word)) or clip.overlaps(_get_core_box(word)))
+    return not (clip.overlaps(center) or clip.overlaps(_get_core_box(word)))
 
 
 def _is_unpainted(word: Word) -> bool:
@@ -85,12 +90,12 @@ def _describes_drawn_text(word: Word, rendering: PageRendering) -> bool:
     return _is_unpainted(word) and has_text and rendering.has_background_ink(_get_core_box(word))
 
 
-def _may_be_hidden(word: Word, areas: BoxIndex[Graphic]) -> bool:
+def _may_be_hidden(word: Word, overlapping_areas: Sequence[Graphic]) -> bool:
     """Return whether the word is unpainted, under a graphic, or in its background's colour."""
     if _is_unpainted(word):
         return True
     background = WHITE
-    if overlapping_areas := areas.find_overlapping(_get_center(word)):
+    if overlapping_areas:
         top_area = max(overlapping_areas, key=lambda area: area.paint_order)
         if top_area.paint_order > word.paint_order:
             return True

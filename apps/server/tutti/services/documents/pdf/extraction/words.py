@@ -186,6 +186,8 @@ def _continues_word(word: Word, glyph: Glyph, placement: _RunPlacement) -> bool:
     previous = word.glyphs[-1]
     if glyph.left - word.right >= MIN_SPACE_WIDTH * style.size:
         return False
+    if style is word.style and glyph.left >= previous.left:
+        return True
     if style != word.style or angle != word.angle:
         return False
     if glyph.font.is_symbolic != previous.font.is_symbolic:

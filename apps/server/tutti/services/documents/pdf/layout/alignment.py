@@ -1,7 +1,7 @@
 """Infers how a paragraph is aligned. Thresholds are in ems."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
 from tutti.services.documents.pdf.geometry import Box
 from tutti.services.documents.pdf.layout.model import Alignment, Paragraph
@@ -15,6 +15,7 @@ MIN_JUSTIFIED_LINE_SHARE = 0.8
 MAX_CELL_PADDING = 1.0
 MAX_LABEL_WIDTH = 12.0
 NEIGHBORHOOD_HEIGHT = 14.0
+START_EDGE_VOTE_WEIGHT = 2
 
 
 def find_column_neighbors(paragraph: Paragraph, page: Surroundings) -> list[Paragraph]:
@@ -57,18 +58,16 @@ def infer_alignment(
 
 
 def get_start_alignment(paragraph: Paragraph) -> Alignment:
-    return Alignment.RIGHT if paragraph.is_right_to_left else Alignment.LEFT
+    return Alignment.get_start(paragraph.is_right_to_left)
 
 
 def _measure_spreads(boxes: Sequence[Box]) -> dict[Alignment, float]:
-    def get_spread(values: Iterable[float]) -> float:
-        ordered = sorted(values)
-        return ordered[-1] - ordered[0]
-
+    lefts, _, rights, _ = zip(*boxes, strict=True)
+    centers = [box.center_x for box in boxes]
     return {
-        Alignment.LEFT: get_spread(box.left for box in boxes),
-        Alignment.CENTER: get_spread(box.center_x for box in boxes),
-        Alignment.RIGHT: get_spread(box.right for box in boxes),
+        Alignment.LEFT: max(lefts) - min(lefts),
+        Alignment.CENTER: max(centers) - min(centers),
+        Alignment.RIGHT: max(rights) - min(rights),
     }
 
 
@@ -101,10 +100,16 @@ def _infer_from_neighbors(paragraph: Paragraph, neighbors: Sequence[Paragraph]) 
     box, size = paragraph.box, paragraph.size
     for other in neighbors:
         alignment = _find_only_alignment([box, other.box], size, EXACT_TOLERANCE)
-        is_full_line = alignment is Alignment.RIGHT and box.width > 2 * MAX_LABEL_WIDTH * size
-        if alignment and not is_full_line:
+        is_full_line = (
+            alignment is Alignment.get_start(not paragraph.is_right_to_left)
+            and box.width > 2 * MAX_LABEL_WIDTH * size
+        )
+        fills_column = len(other.lines) > 1 and abs(other.box.width - box.width) < size
+        if alignment and not is_full_line and not fills_column:
             distance = max(other.box.top - box.bottom, box.top - other.box.bottom) / size
             votes[alignment] += round(NEIGHBORHOOD_HEIGHT - distance) + 1
+    if votes:
+        votes[get_start_alignment(paragraph)] *= START_EDGE_VOTE_WEIGHT
     return max(votes, key=votes.__getitem__, default=None)
 
 

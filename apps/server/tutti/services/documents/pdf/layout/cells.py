@@ -15,6 +15,8 @@ from tutti.services.documents.pdf.layout.obstacles import Obstacle
 MAX_PLAIN_SPACE = 0.7
 MAX_MONOSPACE_SPACE = 1.3
 MAX_RUN_IN_SPACE = 1.3
+# OCR leaves a gap for each symbol that it cannot read.
+MAX_OCR_SPACE = 3.0
 MAX_SPACE_VARIATION = 1.35
 MAX_SENTENCE_SPACE_VARIATION = 3.2
 NEIGHBOR_DISTANCE = 1.0
@@ -54,6 +56,8 @@ def _split_at_fillers(row: Line) -> list[Line]:
 
 
 def _is_filler_run(fillers: Sequence[Word], preceding: Sequence[Word], size: float) -> bool:
+    if fillers[0].scan_background:
+        return fillers[-1].right - fillers[0].left > MAX_OCR_SPACE * size
     if sum(len(word.text) for word in fillers) >= MIN_LEADER_LENGTH:
         return True
     *_, before_last, last = [fillers[0], *preceding, *fillers]
@@ -107,7 +111,9 @@ def _has_divider(gap: Box, obstacles: Sequence[Obstacle]) -> bool:
 def _is_stretched_space(row: Line, index: int, gaps: dict[int, Box], rows: BoxIndex[Line]) -> bool:
     """A wide space of running text has text above or below it; a column gap has other gaps."""
     gap, before, after = gaps[index], row.words[index - 1], row.words[index]
-    is_narrow = gap.width <= MAX_RUN_IN_SPACE * row.size
+    is_narrow = (
+        gap.width <= (MAX_OCR_SPACE if before.scan_background else MAX_RUN_IN_SPACE) * row.size
+    )
     if is_narrow and UNSPACED.fullmatch(before.text) and UNSPACED.fullmatch(after.text):
         return True
     reach = gap.expand(0, row.box.height / 2 + NEIGHBOR_DISTANCE * row.size)

@@ -9,6 +9,11 @@ from tutti.services.documents.pdf.layout.alignment import (
     infer_alignment,
     is_justified,
 )
+from tutti.services.documents.pdf.layout.columns import (
+    is_running_text,
+    measure_column,
+    unify_column_edges,
+)
 from tutti.services.documents.pdf.layout.line_breaks import MIN_PROSE_WIDTH
 from tutti.services.documents.pdf.layout.model import Alignment, Frame, Paragraph
 from tutti.services.documents.pdf.layout.obstacles import Obstacle
@@ -17,11 +22,9 @@ from tutti.services.documents.pdf.layout.surroundings import Surroundings
 OBSTACLE_CLEARANCE = 0.3
 TEXT_CLEARANCE = 0.8
 MAX_CELL_PADDING = 2.0
-MAX_COLUMN_INDENT = 4.0
 COLUMN_EDGE_TOLERANCE = 0.5
-MIN_COLUMN_LINE_COUNT = 3
 MAX_MULTILINE_GROWTH = 0.4
-# Text that starts next to the page margin may use this share of the margin.
+# A label next to the page margin may use this share of it, unless a rule marks the margin.
 USABLE_MARGIN_SHARE = 0.4
 
 
@@ -37,13 +40,14 @@ def build_frames(paragraphs: Sequence[Paragraph], page: Surroundings) -> list[Fr
         is_flush = alignment is get_start_alignment(paragraph)
         justified = is_flush and is_justified(paragraph, neighbors[paragraph])
         room, is_cell = _measure_room(paragraph, alignments, page)
-        column = room if is_cell else _measure_column(paragraph, neighbors[paragraph], room)
+        column = room if is_cell else measure_column(paragraph, neighbors[paragraph], room, page)
         if justified:
             room = column = paragraph.box
         elif not is_cell:
             room = _limit_growth(paragraph, neighbors[paragraph], room, column)
         box = _grow_box(paragraph.box, room, alignment)
         frames.append(Frame(paragraph, alignment, justified, is_cell, box, column.clip_to(box)))
+    unify_column_edges(frames)
     return frames
 
 
@@ -78,6 +82,8 @@ def _get_page_limits(paragraph: Paragraph, page: Surroundings) -> Box:
     is_label = box.width < MIN_PROSE_WIDTH * paragraph.size and box.width < area.width / 2
     if not is_label or min(box.left - area.left, area.right - box.right) > box.width / 2:
         return area
+    if page.obstacles.find_overlapping(box.expand(0, MAX_CELL_PADDING * paragraph.size)):
+        return area
     if box.center_x < area.center_x:
         return area._replace(
             left=area.left - USABLE_MARGIN_SHARE * (area.left - page.page_box.left)
@@ -101,38 +107,18 @@ def _find_cell_interior(
     return box._replace(left=on_left.box.right + padding, right=on_right.box.left - padding)
 
 
-def _measure_column(paragraph: Paragraph, neighbors: Sequence[Paragraph], room: Box) -> Box:
-    """Return the extent of the neighbours that start where `paragraph` does and fit its room."""
-    box, size = paragraph.box, paragraph.size
-    reach = room.expand(TEXT_CLEARANCE * size, 0)
-    members = [box]
-    for other in neighbors:
-        if paragraph.is_right_to_left:
-            indent, is_within_reach = other.box.right - box.right, other.box.left >= reach.left
-        else:
-            indent, is_within_reach = other.box.left - box.left, other.box.right <= reach.right
-        if abs(indent) <= MAX_COLUMN_INDENT * size and is_within_reach:
-            members.append(other.box)
-    return enclose_boxes(members).clip_to(room)
-
-
-def _is_running_text(paragraph: Paragraph) -> bool:
-    is_wide = paragraph.box.width >= MIN_PROSE_WIDTH * paragraph.size
-    return is_wide and len(paragraph.lines) >= MIN_COLUMN_LINE_COUNT
-
-
 def _limit_growth(
     paragraph: Paragraph, neighbors: Sequence[Paragraph], room: Box, column: Box
 ) -> Box:
     """Keep text out of the gutter beside a column of running text."""
-    if _is_running_text(paragraph):
+    if is_running_text(paragraph):
         return column
     box = paragraph.box
     interior = box.expand(-COLUMN_EDGE_TOLERANCE * paragraph.size, 0)
     columns = [
         other.box
         for other in neighbors
-        if _is_running_text(other)
+        if is_running_text(other)
         if other.box.left <= interior.left and interior.right <= other.box.right
     ]
     if columns:

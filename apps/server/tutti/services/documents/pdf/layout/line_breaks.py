@@ -1,6 +1,7 @@
 """Decides whether a line wrapped into the next one or ended on purpose. Thresholds are in ems."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 import regex
 
@@ -19,7 +20,7 @@ JUSTIFIED_EDGE_TOLERANCE = 0.05
 MIN_PROSE_LINE_COUNT = 3
 WRAP_MARGIN = 1.2
 MAX_GUTTER_WIDTH = 4.0
-MIN_BALANCED_LINE_SHARE = 0.6
+MIN_LONG_LINE_SHARE = 0.6
 ROW_TOLERANCE = 0.15
 
 _LOWERCASE_START = regex.compile(r"[\p{Ps}\p{Pi}]?\p{Ll}")
@@ -32,24 +33,28 @@ def is_wrapped(line: Line, following: Line, block: Sequence[Line], page: Surroun
     continues_sentence = continues_in_lowercase(line, following)
     column = enclose_boxes(other.text_box for other in block)
     if _had_room(line, following, column, WRAP_MARGIN):
-        is_balanced = line.text_box.width >= MIN_BALANCED_LINE_SHARE * column.width
-        return continues_sentence and is_balanced
+        return continues_sentence and _is_long(line, column)
     if starts_like_list_item(following) and _ends_list_item(line):
         return False
-    if continues_sentence or is_hyphenated(line):
+    if continues_sentence or is_hyphenated(line) or _splits_brackets(line, following):
+        return True
+    if _has_value_beside(line, page) and _has_value_beside(following, page):
+        return _is_justified(line, block)
+    if _OPEN_ENDING.fullmatch(line.ending) and len(line.words) > 1:
         return True
     if _changes_style(line, following) or (_is_labelled(line) and _is_labelled(following)):
         return False
-    if _has_value_beside(line, page) and _has_value_beside(following, page):
-        return _is_justified(line, block)
+    if _is_justified(line, block):
+        return True
+    room = _get_room(line, page)
     if is_prose_width(line, page.page_box):
-        is_running_text = len(block) >= MIN_PROSE_LINE_COUNT and not _is_sentence_list(block)
-        room = _get_room(line, page)
-        return is_running_text or not _had_room(line, following, room, MAX_GUTTER_WIDTH)
-    if _is_justified(line, block) or _OPEN_ENDING.fullmatch(line.ending):
+        return _is_running_text(block, column) or not _had_room(
+            line, following, room, MAX_GUTTER_WIDTH
+        )
+    if column.width >= MIN_JUSTIFIED_WIDTH * line.size and _has_lowercase_continuation(block):
         return True
     is_enclosed = all(page.find_beside(line.box))
-    return is_enclosed and not _had_room(line, following, _get_room(line, page), WRAP_MARGIN)
+    return is_enclosed and not _had_room(line, following, room, WRAP_MARGIN)
 
 
 def continues_in_lowercase(line: Line, following: Line) -> bool:
@@ -127,11 +132,29 @@ def _is_labelled(line: Line) -> bool:
     return bool(_LABEL.match(" ".join(word.text for word in line.words)))
 
 
-def _is_sentence_list(block: Sequence[Line]) -> bool:
-    """Return whether every line is a sentence of its own, or starts with a capital like one."""
-    if all(SENTENCE_END.search(line.ending) for line in block):
-        return True
-    return all(line.first_word.text[:1].isupper() for line in block)
+def _is_long(line: Line, column: Box) -> bool:
+    return line.text_box.width >= MIN_LONG_LINE_SHARE * column.width
+
+
+def _splits_brackets(line: Line, following: Line) -> bool:
+    def count_unclosed(item: Line) -> int:
+        return sum(word.text.count("(") - word.text.count(")") for word in item.words)
+
+    return count_unclosed(line) > 0 > count_unclosed(following)
+
+
+def _has_lowercase_continuation(block: Sequence[Line]) -> bool:
+    return any(continues_in_lowercase(line, following) for line, following in pairwise(block))
+
+
+def _is_running_text(block: Sequence[Line], column: Box) -> bool:
+    """Return False for a list of sentences or titles, and for a block too short to tell."""
+    if sum(_is_long(line, column) for line in block[:-1]) < MIN_PROSE_LINE_COUNT - 1:
+        return False
+    if any(line.first_word.text[:1].isupper() for line in block) and not block[0].is_right_to_left:
+        is_unspaced = any(UNSPACED.search(line.ending) for line in block)
+        return is_unspaced or _has_lowercase_continuation(block)
+    return not all(SENTENCE_END.search(line.ending) for line in block)
 
 
 def _has_value_beside(line: Line, page: Surroundings) -> bool:

@@ -1,10 +1,12 @@
 """Lines, paragraphs and frames, in reading coordinates."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
 from functools import cached_property
+from itertools import groupby
+from operator import attrgetter
 
 from tutti.services.documents.pdf.characters import RIGHT_TO_LEFT
 from tutti.services.documents.pdf.extraction.words import ASCENT, DESCENT, Style, Word
@@ -20,49 +22,31 @@ class Line:
     """Words on one baseline of one column or cell, from left to right.
 
     `marker` is a bullet or list number before the text, and `leader` the dots after it.
+    `box` includes both, and `text_box` neither.
     """
 
     words: Sequence[Word]
     marker: Word | None = None
     leader: Sequence[Word] = ()
 
-    @cached_property
-    def _main_words(self) -> Sequence[Word]:
-        return [word for word in self.words if is_prose(word)] or self.words
-
-    @cached_property
-    def style(self) -> Style:
-        return get_dominant_style(self._main_words)
-
-    @property
-    def size(self) -> float:
-        return self.style.size
-
-    @cached_property
-    def baseline(self) -> float:
+    def __post_init__(self) -> None:
+        prose_words = [word for word in self.words if is_prose(word)]
+        self._main_words = prose_words or self.words
+        self.has_prose = bool(prose_words)
+        self.style = get_dominant_style(self._main_words)
+        self.size = self.style.size
         baselines = [word.baseline for word in self._main_words if word.style == self.style]
-        return baselines[len(baselines) // 2]
-
-    @cached_property
-    def text_box(self) -> Box:
-        """The bounds without the marker and the leader."""
+        self.baseline = baselines[len(baselines) // 2]
         top, bottom = self.baseline - ASCENT * self.size, self.baseline + DESCENT * self.size
-        return Box(self.words[0].left, top, max(word.right for word in self.words), bottom)
-
-    @cached_property
-    def box(self) -> Box:
-        left, top, right, bottom = self.text_box
+        left, right = self.words[0].left, max(word.right for word in self.words)
+        self.text_box = Box(left, top, right, bottom)
         for word in self.attachments:
             left, right = min(left, word.left), max(right, word.right)
-        return Box(left, top, right, bottom)
+        self.box = Box(left, top, right, bottom)
 
     @property
     def attachments(self) -> list[Word]:
         return [self.marker, *self.leader] if self.marker else [*self.leader]
-
-    @cached_property
-    def has_prose(self) -> bool:
-        return any(is_prose(word) for word in self.words)
 
     @cached_property
     def is_right_to_left(self) -> bool:
@@ -83,6 +67,10 @@ class Alignment(StrEnum):
     LEFT = "left"
     CENTER = "center"
     RIGHT = "right"
+
+    @classmethod
+    def get_start(cls, is_right_to_left: bool) -> "Alignment":
+        return cls.RIGHT if is_right_to_left else cls.LEFT
 
 
 @dataclass(eq=False)
@@ -159,7 +147,7 @@ class Stack:
 
 
 def get_dominant_style(words: Iterable[Word]) -> Style:
-    character_counts: Counter[Style] = Counter()
-    for word in words:
-        character_counts[word.style] += 0 if word.is_verbatim else len(word.text)
+    character_counts: defaultdict[Style, int] = defaultdict(int)
+    for style, group in groupby(words, key=attrgetter("style")):
+        character_counts[style] += sum(len(word.text) for word in group if not word.is_verbatim)
     return max(character_counts, key=character_counts.__getitem__)

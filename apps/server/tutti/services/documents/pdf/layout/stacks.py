@@ -25,15 +25,13 @@ PAGE_MARGIN_SHARE = 0.3
 def build_stacks(frames: Sequence[Frame], page: Surroundings) -> list[Stack]:
     """`frames` are in painting order. `page.texts` holds them and the untranslated paragraphs."""
     stacks: list[Stack] = []
-    is_stack_open = False
     for index, frame in enumerate(frames):
         is_free = not _belongs_to_row(frame, frames[max(0, index - 1) : index + 2], page)
-        if is_stack_open and is_free and _continues_stack(stacks[-1], frame, page):
+        if stacks and is_free and _continues_stack(stacks[-1], frame, page):
             stacks[-1].box = enclose_boxes((stacks[-1].box, frame.box))
         else:
             stacks.append(Stack(frame.box))
         stacks[-1].frames.append(frame)
-        is_stack_open = is_free
     for stack in stacks:
         _extend_stack(stack, page)
     return stacks
@@ -44,9 +42,11 @@ def _belongs_to_row(frame: Frame, adjacent_frames: Sequence[Frame], page: Surrou
     size = frame.paragraph.size
     for other in page.find_beside(frame.box):
         if isinstance(other, Frame):
-            is_level = abs(other.box.top - frame.box.top) <= ROW_TOLERANCE * size
+            offsets = (other.box.top - frame.box.top, other.box.center_y - frame.box.center_y)
+            is_level = min(map(abs, offsets)) <= ROW_TOLERANCE * size
             is_narrow = min(other.column.width, frame.column.width) < MIN_PROSE_WIDTH * size
-            if other in adjacent_frames or (is_level and is_narrow):
+            is_list_item = frame.paragraph.lines[0].marker is not None
+            if is_level and (other in adjacent_frames or (is_narrow and not is_list_item)):
                 return True
         elif other and other.box.height <= max(MAX_ROW_ITEM_HEIGHT * size, frame.box.height):
             return True

@@ -13,6 +13,8 @@ _ADDRESS = regex.compile(r"://|^\W*www\.|\w@\w+\.")
 _MATH_CHARACTER = regex.compile(
     r"[[\p{Sm}--[\x00-\xff\u2212\uff00-\uffef]]\U0001d400-\U0001d7ff\u210e]", regex.V1
 )
+# OCR misreads formulas, so their lines are better left as they were scanned.
+_FORMULA_SIGN = regex.compile(r"\p{Sm}|\w\(")
 _UNTYPESETTABLE = regex.compile(rf"[\p{{Co}}{UNREADABLE}]")
 _FUNCTION_NAME = regex.compile(
     r"\P{L}*(?:(?:(?:arc)?(?:sin|cos|tan|cot)h?|log|ln|exp|lim|max|min|sup|inf|arg|det|dim|mod|ker)"
@@ -22,6 +24,8 @@ _FUNCTION_NAME = regex.compile(
 
 def is_prose(word: Word) -> bool:
     """Return whether the word is worth translating. Numbers, symbols and addresses are not."""
+    if word.scan_background:
+        return _is_prose_text(word.text) and not _FORMULA_SIGN.search(word.text)
     return not word.is_verbatim and _is_prose_text(word.text) and not _has_symbolic_font(word)
 
 

@@ -31,6 +31,8 @@ from tutti.services.documents.pdf.text.model import (
 _BREAK_OPPORTUNITY = regex.compile(
     rf"(?<= )|(?<={UNSPACED.pattern})(?<![เ-ไເ-ໄ\u1039\u17d2\p{{Ps}}])(?=\p{{Lo}})(?![ะ-ำະ-ຳ])"
 )
+# Forty ASCII characters without a space, hyphen or slash, such as a key or a query string.
+_OVERLONG_WORD = regex.compile(r"[!-,.0-~]{40}(?=[!-~])")
 _WHITESPACE = regex.compile(r"[\p{Cc}\u2028\u2029 ]+")
 
 
@@ -81,7 +83,8 @@ class Segment:
         for token in parse_markup(markup):
             match token:
                 case str():
-                    pieces.append(Span(token, formats[-1].style, formats[-1].link))
+                    text = _OVERLONG_WORD.sub("\\g<0>\N{ZERO WIDTH SPACE}", token)
+                    pieces.append(Span(text, formats[-1].style, formats[-1].link))
                 case OpenTag():
                     formats.append(self._tagged_pieces[token.id])
                 case CloseTag():

@@ -7,7 +7,12 @@ import pikepdf
 from tutti.services.documents.pdf.extraction.content import Glyph, GraphicsState, PaintedPath, Rgb
 from tutti.services.documents.pdf.extraction.fonts import Font
 from tutti.services.documents.pdf.extraction.words import Word
-from tutti.services.documents.pdf.geometry import Matrix, format_numbers, get_reading_matrix
+from tutti.services.documents.pdf.geometry import (
+    Matrix,
+    enclose_boxes,
+    format_numbers,
+    get_reading_matrix,
+)
 from tutti.services.documents.pdf.layout.model import Line
 from tutti.services.documents.pdf.text.model import Link, Snippet
 
@@ -27,7 +32,8 @@ def draw_scan_covers(lines: Sequence[Line]) -> bytes:
     covers = []
     for line in lines:
         if colors := sorted(word.scan_background for word in line.words if word.scan_background):
-            box = line.box.expand(COVER_MARGIN_X * line.size, COVER_MARGIN_Y * line.size)
+            box = enclose_boxes([line.box, *(word.box for word in line.words)])
+            box = box.expand(COVER_MARGIN_X * line.size, COVER_MARGIN_Y * line.size)
             matrix = format_numbers(get_reading_matrix(line.words[0].angle))
             rectangle = format_numbers((box.left, box.top, box.width, box.height))
             color = _format_color(colors[len(colors) // 2])

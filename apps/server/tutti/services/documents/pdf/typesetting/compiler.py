@@ -1,5 +1,6 @@
-"""Runs Typst on overlay.typ."""
+"""Runs Typst on the templates in this directory."""
 
+import json
 import re
 from functools import cache
 from pathlib import Path
@@ -9,7 +10,8 @@ import typst
 from tutti.core.document_errors import DocumentError, DocumentErrorCode
 from tutti.services.documents.pdf.characters import UNREADABLE
 
-TEMPLATE_PATH = Path(__file__).with_name("overlay.typ")
+MEASURE_TEMPLATE = Path(__file__).with_name("measure.typ")
+OVERLAY_TEMPLATE = Path(__file__).with_name("overlay.typ")
 # More distinct characters without a glyph mean that a whole font is missing.
 MAX_REPLACED_CHARACTER_COUNT = 8
 
@@ -22,12 +24,27 @@ def load_fonts() -> typst.Fonts:
     return typst.Fonts()
 
 
-def compile_overlay(overlay_json: str) -> bytes:
+def measure_paragraphs(inputs: dict[str, str]) -> list[tuple[float, float]]:
+    """Return the width and height of each paragraph of `inputs`."""
+    sizes = typst.query(
+        MEASURE_TEMPLATE, "metadata", "value", one=True, font_paths=load_fonts(), sys_inputs=inputs
+    )
+    return [(width, height) for width, height in json.loads(sizes)]
+
+
+def compile_overlay(inputs: dict[str, str]) -> bytes:
     """Return the overlay PDF. A stray character that no font has becomes U+FFFD."""
     replaced_characters: set[str] = set()
     while True:
         try:
-            return _run_typst(overlay_json)
+            # Typst draws a missing glyph as a box, unless it has to conform to PDF/A.
+            return typst.compile(
+                OVERLAY_TEMPLATE,
+                font_paths=load_fonts(),
+                sys_inputs=inputs,
+                pdf_standards=["a-2b"],
+                pdf_tags=False,
+            )
         except typst.TypstError as error:
             missing_characters = _find_missing_characters(error.diagnostic) - replaced_characters
         # Raised outside the handler, because Typst's diagnostics quote the document's text.
@@ -37,20 +54,8 @@ def compile_overlay(overlay_json: str) -> bytes:
         if len(replaced_characters) > MAX_REPLACED_CHARACTER_COUNT:
             detail = f"no installed font has {len(replaced_characters)} of the characters"
             raise DocumentError(DocumentErrorCode.MISSING_FONT, detail)
-        overlay_json = overlay_json.translate(
-            dict.fromkeys(map(ord, missing_characters), UNREADABLE)
-        )
-
-
-def _run_typst(overlay_json: str) -> bytes:
-    # Typst draws a missing glyph as a box, unless it has to conform to PDF/A.
-    return typst.compile(
-        TEMPLATE_PATH,
-        font_paths=load_fonts(),
-        sys_inputs={"overlay": overlay_json},
-        pdf_standards=["a-2b"],
-        pdf_tags=False,
-    )
+        replacements = dict.fromkeys(map(ord, missing_characters), UNREADABLE)
+        inputs = inputs | {"content": inputs["content"].translate(replacements)}
 
 
 def _find_missing_characters(diagnostic: str) -> set[str]:

@@ -1,97 +1,64 @@
-// Builds and measures one paragraph. Numbers in the input are points unless they are ratios.
-// Text arrives as JSON strings, so it is never read as markup.
-#let input = json(bytes(sys.inputs.overlay))
-#let line-height = input.ascent + input.descent
-
-// Keeps rounding from wrapping a line that just fits, in points.
-#let width-tolerance = 0.05
-// Shrunk text gives up this share of its shrinkage again in line pitch, down to the tight pitch.
-#let pitch-tightening = 0.4
-#let tight-line-pitch = 1.15
-
+// Builds a paragraph from the JSON that template_input.py writes. Lengths are in points.
+// Text arrives as strings, so it is never read as markup.
+#let settings = json(bytes(sys.inputs.settings))
 #let alignments = (left: left, center: center, right: right)
-#let text-arguments = input.styles.map(style => (
-  font: input.fonts.at(style.family),
+
+#let text-arguments = settings.styles.map(style => (
+  font: settings.fonts.at(style.family),
   fill: rgb(..style.color, style.opacity * 100%),
   weight: if style.is_bold { "bold" } else { "regular" },
   style: if style.is_italic { "italic" } else { "normal" },
 ))
 
+#let apply-settings(body) = {
+  set page(width: settings.page_size * 1pt, height: settings.page_size * 1pt, margin: 0pt)
+  set text(
+    lang: settings.language,
+    dir: if settings.direction == "rtl" { rtl } else { ltr },
+    top-edge: settings.ascent * 1em,
+    bottom-edge: -settings.descent * 1em,
+    overhang: false,
+  )
+  // Optimized breaking shapes every candidate line, which takes seconds a page in Indic scripts.
+  set par(linebreaks: "simple")
+  body
+}
+
 // A link annotation reports where a snippet or a linked phrase ends up.
-#let build-piece(piece, size, step) = {
-  if "snippet" in piece {
-    let space = box(
-      width: piece.width / size * 1em,
-      height: line-height * 1em,
-      baseline: input.descent * 1em,
-    )
-    return link("snippet:" + str(piece.snippet) + ":" + str(step), space)
+#let build-piece(piece) = {
+  if "text" not in piece {
+    let height = (settings.ascent + settings.descent) * 1em
+    let space = box(width: piece.width * 1pt, height: height, baseline: settings.descent * 1em)
+    return link(piece.url, space)
   }
-  let style = input.styles.at(piece.style)
+  let style = settings.styles.at(piece.style)
   let body = piece.text
   if style.is_underlined { body = underline(body) }
   if style.is_struck { body = strike(body) }
   if style.highlight != none { body = highlight(fill: rgb(..style.highlight), body) }
-  if "link" in piece { body = link("link:" + str(piece.link), body) }
-  text(..text-arguments.at(piece.style), size: style.size / size * 1em, body)
+  if "url" in piece { body = link(piece.url, body) }
+  text(..text-arguments.at(piece.style), size: piece.size * 1pt, body)
 }
 
-#let build-pieces(pieces, size, step) = pieces.map(piece => build-piece(piece, size, step)).join()
-
-// Returns the frame with the unscaled widths of its text and of its widest word.
-#let measure-frame((frame, content)) = {
-  let measure-width(body) = {
-    measure(text(..text-arguments.at(content.style), size: frame.size * 1pt, [#body])).width.pt()
-  }
-  frame.text_width = measure-width(build-pieces(content.pieces, frame.size, 0))
-  frame.text_indent = frame.first_line_indent + frame.marker_width
-  let is-overlong = frame.text_indent + frame.text_width > frame.max_width
-  frame.word_width = calc.max(0, ..if is-overlong { content.long_words.map(measure-width) })
-  frame
-}
-
-#let get-line-width(frame, text-width, step) = {
-  let (size, width) = input.scales.at(step)
-  frame.text_indent + text-width * size * width
-}
-
-#let fits-one-line(frame, step) = get-line-width(frame, frame.text_width, step) <= frame.max_width
-
-// In ems of the scaled text.
-#let get-line-pitch(frame, step) = {
-  let tightened = frame.line_pitch * (1 - pitch-tightening * (1 - input.scales.at(step).size))
-  let tightest = calc.min(frame.line_pitch, tight-line-pitch)
-  calc.max(tightened, tightest, input.min_line_pitch, frame.snippet_height)
-}
-
-// Returns the paragraph at `width` before its glyphs are narrowed.
-#let build-paragraph(frame, content, step, width) = {
-  let scale = input.scales.at(step)
-  let to-length(points) = points / scale.width * 1pt
-  set text(..text-arguments.at(content.style), size: frame.size * scale.size * 1pt)
-  set align(alignments.at(frame.alignment))
+#let build-paragraph(paragraph) = {
   let body = {
-    if frame.first_line_indent > 0 { h(to-length(frame.first_line_indent)) }
-    if content.marker != () {
-      box(width: to-length(frame.marker_width), build-pieces(content.marker, frame.size, step))
+    if paragraph.first_line_indent > 0 { h(paragraph.first_line_indent * 1pt) }
+    if paragraph.marker != () {
+      let marker = for piece in paragraph.marker { build-piece(piece) }
+      box(width: paragraph.marker_width * 1pt, marker)
     }
-    build-pieces(content.pieces, frame.size, step)
-    if frame.leader_pitch != none {
-      let dot = box(width: to-length(frame.leader_pitch), align(end, "."))
+    for piece in paragraph.pieces { if type(piece) == str { piece } else { build-piece(piece) } }
+    if paragraph.leader_pitch != none {
+      let dot = box(width: paragraph.leader_pitch * 1pt, align(end, "."))
       box(width: 1fr, align(end, repeat(justify: false, dot)))
     }
   }
-  block(width: to-length(width + width-tolerance), par(
-    justify: frame.is_justified,
-    leading: (get-line-pitch(frame, step) - line-height) * 1em,
-    hanging-indent: to-length(frame.hanging_indent),
+  set text(..text-arguments.at(paragraph.style), size: paragraph.size * 1pt)
+  set align(alignments.at(paragraph.alignment))
+  block(width: if paragraph.width == none { auto } else { paragraph.width * 1pt }, par(
+    justify: paragraph.is_justified,
+    leading: paragraph.leading * 1pt,
+    hanging-indent: paragraph.hanging_indent * 1pt,
     [#body],
   ))
-}
-
-#let count-lines(frame, content, step) = {
-  if fits-one-line(frame, step) { return 1 }
-  let height = measure(build-paragraph(frame, content, step, frame.max_width)).height.pt()
-  let height-in-ems = height / (frame.size * input.scales.at(step).size)
-  calc.max(1, 1 + calc.round((height-in-ems - line-height) / get-line-pitch(frame, step)))
 }

@@ -2,11 +2,10 @@
 
 import io
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 
 from pikepdf import Array, Page, Pdf
 
-from tutti.core.languages import Language
 from tutti.services.documents.pdf.geometry import Box, Matrix, format_numbers, get_reading_matrix
 from tutti.services.documents.pdf.objects import (
     copy_without,
@@ -15,15 +14,18 @@ from tutti.services.documents.pdf.objects import (
     get_numbers,
 )
 from tutti.services.documents.pdf.removal import OVERLAY_NAME
-from tutti.services.documents.pdf.text.model import Block, Link, PageText, Piece, Snippet
-from tutti.services.documents.pdf.typesetting import compiler
+from tutti.services.documents.pdf.text.model import Link, PageText, Snippet
 from tutti.services.documents.pdf.typesetting.links import LinkMover
-from tutti.services.documents.pdf.typesetting.overlay_input import PAGE_SIZE, OverlayInput
-from tutti.services.documents.pdf.typesetting.scales import Scale, get_scales
-from tutti.services.documents.pdf.typesetting.typefaces import select_typeface
+from tutti.services.documents.pdf.typesetting.paragraph import TargetParagraph
+from tutti.services.documents.pdf.typesetting.template_input import PAGE_SIZE, TRACKING_URL_PREFIX
+from tutti.services.documents.pdf.typesetting.typefaces import Typeface
+from tutti.services.documents.pdf.typesetting.typesetter import Overlay, Typesetter
 
 # Typst caches its recent compilations, so smaller ones bound the memory.
 PAGES_PER_COMPILATION = 20
+# In ems.
+SELECTION_MARGIN = 0.1
+SELECTION_ASCENT_SHARE = 0.75
 
 _OVERLAY_TO_PAGE = Matrix(f=-PAGE_SIZE)
 
@@ -37,61 +39,58 @@ class Stamper:
         self._page_objects = [page.obj for page in template.pages]
         self._link_movers = [LinkMover(template, page) for page in self._page_objects]
 
-    def stamp_translation(
-        self, translations: Mapping[Block, list[Piece]], target: Language
-    ) -> None:
-        typeface = select_typeface(target, compiler.load_fonts().families())
+    def stamp_translation(self, typesetter: Typesetter) -> None:
         for start in range(0, len(self._pages), PAGES_PER_COMPILATION):
             pages = self._pages[start : start + PAGES_PER_COMPILATION]
-            overlay_input = OverlayInput(translations, target, typeface)
-            overlay_data = compiler.compile_overlay(overlay_input.serialize_pages(pages))
-            with Pdf.open(io.BytesIO(overlay_data)) as overlay:
-                for page, overlay_page in zip(pages, overlay.pages, strict=True):
-                    self._stamp_page(page, overlay_page, overlay_input, get_scales(typeface))
+            overlay = typesetter.typeset_pages(pages)
+            with Pdf.open(io.BytesIO(overlay.data)) as overlay_pdf:
+                for page, overlay_page in zip(pages, overlay_pdf.pages, strict=True):
+                    _fit_selection_height(overlay_page, typesetter.typeface)
+                    self._stamp_page(page, overlay_page, overlay)
 
-    def _stamp_page(
-        self, page: PageText, overlay_page: Page, source: OverlayInput, scales: Sequence[Scale]
-    ) -> None:
+    def _stamp_page(self, page: PageText, overlay_page: Page, overlay: Overlay) -> None:
         form = self._template.copy_foreign(overlay_page.as_form_xobject())
-        fonts = copy_without(get_dictionary(form.Resources, "/Font"), ())
+        resources = copy_without(form.Resources, ())
+        resources.Font = copy_without(get_dictionary(resources, "/Font"), ())
         drawings = [page.scan_covers, _transform_content(form.read_bytes(), _OVERLAY_TO_PAGE)]
-        link_boxes: defaultdict[Link | None, list[Box]] = defaultdict(list)
+        link_boxes: defaultdict[Link, list[Box]] = defaultdict(list)
         for annotation in get_array(overlay_page.obj, "/Annots"):
             box = Box(*get_numbers(annotation, "/Rect")).transform(_OVERLAY_TO_PAGE)
-            match str(annotation.A.URI).split(":"):
-                case ["link", index]:
-                    link_boxes[source.links[int(index)]].append(box)
-                case ["snippet", index, step]:
-                    snippet, block = source.snippets[int(index)]
-                    matrix = _get_snippet_matrix(snippet, block.angle, box, scales[int(step)])
-                    drawings.append(_transform_content(snippet.content, matrix))
-                    link_boxes[snippet.link].append(box)
-                    for name, font in snippet.fonts.items():
-                        fonts[name] = font
-        resources = copy_without(form.Resources, ())
-        resources.Font = fonts
+            index = int(str(annotation.A.URI).removeprefix(TRACKING_URL_PREFIX))
+            piece, paragraph = overlay.tracked_pieces[index]
+            if piece.link and piece.link.page_index == page.page_index:
+                link_boxes[piece.link].append(box)
+            if isinstance(piece, Snippet):
+                matrix = _get_snippet_matrix(piece, paragraph, box)
+                drawings.append(_transform_content(piece.content, matrix))
+                for name, font in piece.fonts.items():
+                    resources.Font[name] = font
         form.write(b"\n".join(drawings))
         form.Resources, form.BBox = resources, Array(page.box)
         self._page_objects[page.page_index].Resources.XObject[OVERLAY_NAME] = form
-        self._link_movers[page.page_index].move_links(
-            {
-                link: boxes
-                for link, boxes in link_boxes.items()
-                if link and link.page_index == page.page_index
-            }
-        )
+        self._link_movers[page.page_index].move_links(link_boxes)
+
+
+def _fit_selection_height(overlay_page: Page, typeface: Typeface) -> None:
+    """Viewers select text by a font's declared height. Noto's is up to 2.1 ems, or two lines."""
+    height = 1000 * (typeface.min_line_pitch + SELECTION_MARGIN)
+    for _, font in get_dictionary(overlay_page.Resources, "/Font").items():
+        for descendant in get_array(font, "/DescendantFonts"):
+            descendant.FontDescriptor.Ascent = round(height * SELECTION_ASCENT_SHARE)
+            descendant.FontDescriptor.Descent = round(height * (SELECTION_ASCENT_SHARE - 1))
 
 
 def _transform_content(content: bytes, matrix: Matrix) -> bytes:
     return b"q %b cm\n%b\nQ" % (format_numbers(matrix).encode(), content)
 
 
-def _get_snippet_matrix(snippet: Snippet, angle: int, page_box: Box, scale: Scale) -> Matrix:
+def _get_snippet_matrix(snippet: Snippet, paragraph: TargetParagraph, page_box: Box) -> Matrix:
     """Return the matrix that moves `snippet` from its source position to `page_box`."""
-    reading_matrix = get_reading_matrix(angle)
+    reading_matrix = get_reading_matrix(paragraph.block.angle)
     x, y = reading_matrix.transform_point(page_box.center_x, page_box.center_y)
+    scale = paragraph.size_scale
     return (
         reading_matrix.multiply(Matrix(e=-snippet.box.center_x, f=-snippet.box.center_y))
-        .multiply(Matrix(scale.size * scale.width, 0, 0, scale.size, x, y))
+        .multiply(Matrix(scale * paragraph.width_scale, 0, 0, scale, x, y))
         .multiply(reading_matrix)
     )

@@ -19,12 +19,16 @@ _SYMBOL_FONTS = ("Noto Sans Math", "Noto Sans Symbols", "Noto Sans Symbols2", "N
 
 @dataclass(frozen=True, slots=True)
 class Typeface:
-    """`min_line_pitch` is in ems. Glyphs may be narrowed to `min_width_scale` to save space."""
+    """`min_line_pitch` is in ems. Glyphs may be narrowed to `min_width_scale` to save space.
+
+    A script whose only spaces are between phrases has too few of them to be justified.
+    """
 
     sans: str
     serif: str
     min_line_pitch: float
     min_width_scale: float = 0.92
+    is_justifiable: bool = True
 
     def get_font_names(self, family: FontFamily) -> list[str]:
         if self is _EUROPEAN:
@@ -33,8 +37,12 @@ class Typeface:
         return [script_font, *_BASE_FONTS[family], *_SYMBOL_FONTS]
 
 
-def _pair_noto_fonts(suffix: str, min_line_pitch: float) -> Typeface:
-    return Typeface(f"Noto Sans {suffix}", f"Noto Serif {suffix}", min_line_pitch)
+def _pair_noto_fonts(
+    suffix: str, min_line_pitch: float, *, is_justifiable: bool = True
+) -> Typeface:
+    return Typeface(
+        f"Noto Sans {suffix}", f"Noto Serif {suffix}", min_line_pitch, is_justifiable=is_justifiable
+    )
 
 
 _EUROPEAN = Typeface("Noto Sans", "Noto Serif", 1.0, min_width_scale=0.88)
@@ -55,20 +63,20 @@ _TYPEFACES = {
     "Hant": _pair_noto_fonts("CJK TC", 1.2),
     "Hebr": _pair_noto_fonts("Hebrew", 1.1),
     "Jpan": _pair_noto_fonts("CJK JP", 1.2),
-    "Khmr": _pair_noto_fonts("Khmer", 1.5),
+    "Khmr": _pair_noto_fonts("Khmer", 1.5, is_justifiable=False),
     "Knda": _pair_noto_fonts("Kannada", 1.4),
     "Kore": _pair_noto_fonts("CJK KR", 1.2),
-    "Laoo": _pair_noto_fonts("Lao", 1.35),
+    "Laoo": _pair_noto_fonts("Lao", 1.35, is_justifiable=False),
     "Mlym": _pair_noto_fonts("Malayalam", 1.3),
     "Mtei": Typeface("Noto Sans Meetei Mayek", "Noto Sans Meetei Mayek", 1.3),
-    "Mymr": _pair_noto_fonts("Myanmar", 1.65),
+    "Mymr": _pair_noto_fonts("Myanmar", 1.65, is_justifiable=False),
     "Orya": Typeface("Noto Sans Oriya", "Noto Sans Oriya", 1.4),
     "Sinh": _pair_noto_fonts("Sinhala", 1.3),
     "Taml": _pair_noto_fonts("Tamil", 1.25),
     "Telu": _pair_noto_fonts("Telugu", 1.4),
     "Thaa": Typeface("Noto Sans Thaana", "Noto Sans Thaana", 1.45),
-    "Thai": _pair_noto_fonts("Thai", 1.35),
-    "Tibt": Typeface("Noto Serif Tibetan", "Noto Serif Tibetan", 1.7),
+    "Thai": _pair_noto_fonts("Thai", 1.35, is_justifiable=False),
+    "Tibt": Typeface("Noto Serif Tibetan", "Noto Serif Tibetan", 1.7, is_justifiable=False),
 }
 
 
