@@ -15,7 +15,7 @@ import { formatList, formatRelativeTime } from '../../utils/formatting';
 import { getLanguageName } from '../../utils/languages';
 import { describeFailure } from './documentFailures';
 import { DocumentIcon } from './DocumentIcon';
-import { formatPageCount, joinDetails } from './documentLabels';
+import { addBreakOpportunities, formatPageCount, joinDetails } from './documentLabels';
 
 const STATUS_BADGES: Record<DocumentStatus, { label: string; hue: HueName }> = {
   uploading: { label: 'Uploading', hue: 'grey' },
@@ -44,7 +44,7 @@ export const DocumentCard = memo(function DocumentCard({ document }: { document:
           <DocumentIcon fileName={fileName} mimeType={mimeType} />
           <View style={styles.flexible}>
             <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
-              {fileName}
+              {addBreakOpportunities(fileName)}
             </AppText>
             <AppText variant="secondary">{details}</AppText>
           </View>

@@ -17,6 +17,7 @@ import { AUTO_DETECT, getLanguageName } from '../../utils/languages';
 import { DocumentFailure } from './DocumentFailure';
 import { DocumentHeading } from './DocumentHeading';
 import { formatPageCount, joinDetails } from './documentLabels';
+import { DocumentOptions } from './DocumentOptions';
 import { DocumentOutputs } from './DocumentOutputs';
 import { DocumentProgress } from './DocumentProgress';
 import { useDocumentAction } from './useDocumentAction';
@@ -81,16 +82,15 @@ export function DocumentDetailScreen({ navigation, route }: ScreenProps<'Documen
       />
       {document.status === 'done' && <DocumentOutputs document={document} />}
       {document.status === 'failed' && <DocumentFailure document={document} />}
+      {!isFinished && <DocumentProgress document={document} />}
+      <DocumentOptions document={document} />
       {!isFinished && (
-        <>
-          <DocumentProgress document={document} />
-          <Button
-            label="Cancel and delete"
-            variant="destructive"
-            isLoading={isDeleting}
-            onPress={() => setIsConfirming(true)}
-          />
-        </>
+        <Button
+          label="Cancel and delete"
+          variant="destructive"
+          isLoading={isDeleting}
+          onPress={() => setIsConfirming(true)}
+        />
       )}
       <Confirmation
         visible={isConfirming}

@@ -2,6 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
 import type { DocumentJob } from '../../api/types';
 import { AppText } from '../../components/AppText';
+import { LanguageBadges } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { useLimitHandler } from '../../hooks/useLimitHandler';
 import { useDocumentStore } from '../../stores/documentStore';
@@ -22,7 +23,9 @@ export function DocumentFailure({ document }: { document: DocumentJob }) {
 
   return (
     <>
-      <ProblemCard title={title} advice={advice} />
+      <ProblemCard title={title} advice={advice}>
+        <LanguageBadges codes={document.targetLangs} />
+      </ProblemCard>
       {remedy === 'upgrade' && (
         <Button label="See Premium" onPress={() => handleLimit('pages_per_document')} />
       )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../theme';
 import { DocumentIcon } from './DocumentIcon';
+import { addBreakOpportunities } from './documentLabels';
 
 interface DocumentHeadingProps {
   fileName: string;
@@ -15,7 +16,7 @@ export function DocumentHeading({ fileName, mimeType, details }: DocumentHeading
     <View style={styles.heading}>
       <DocumentIcon fileName={fileName} mimeType={mimeType} size={72} />
       <AppText role="heading" variant="title" isCentered style={styles.name}>
-        {fileName}
+        {addBreakOpportunities(fileName)}
       </AppText>
       <AppText color="secondaryText" isCentered>
         {details}

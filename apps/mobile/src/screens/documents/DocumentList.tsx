@@ -95,7 +95,7 @@ function ListPlaceholder({ onUpload }: DocumentListProps) {
         icon={WifiOff}
         hue="grey"
         title="Documents need a connection"
-        message="They’ll appear here as soon as you’re back online."
+        message="They’ll appear when you’re back online."
       />
     );
   }
@@ -114,7 +114,7 @@ function ListPlaceholder({ onUpload }: DocumentListProps) {
         icon={CloudAlert}
         hue="orange"
         title="Couldn’t load your documents"
-        message="They’re safe in your account. Try again in a moment."
+        message="They’re safe in your account."
         action={{ label: 'Try again', onPress: loadDocuments }}
       />
     );

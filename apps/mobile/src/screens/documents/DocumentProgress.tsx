@@ -18,7 +18,8 @@ export function DocumentProgress({ document }: { document: DocumentJob }) {
       <ProgressCard
         label="Translation progress"
         percent={document.progress}
-        caption={`${isProcessing ? 'Translating' : 'Queued'}. You can leave this screen.`}
+        headline={isProcessing ? undefined : 'Queued'}
+        caption={`${isProcessing ? 'Translating' : 'Starting soon'}. You can leave this screen.`}
       />
       <ListSection title="Translations">
         {document.targetLangs.map((code) => (

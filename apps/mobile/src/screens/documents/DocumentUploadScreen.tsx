@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { ScreenProps } from '../../navigation/types';
+import { showToast } from '../../stores/toastStore';
 import { useUploadStore } from '../../stores/uploadStore';
 import { useUsageStore } from '../../stores/usageStore';
 import { findFileProblem } from '../../utils/documentFiles';
@@ -14,10 +15,16 @@ import { getFormatLabel, joinDetails } from './documentLabels';
 import { RejectedFile } from './RejectedFile';
 import { UploadForm } from './UploadForm';
 
+function closeDraft(): void {
+  const { percent, discardDraft } = useUploadStore.getState();
+  if (percent !== null) showToast('Upload cancelled');
+  discardDraft();
+}
+
 export function DocumentUploadScreen({ navigation }: ScreenProps<'DocumentUpload'>) {
-  const { file, pickFile, discardDraft } = useUploadStore();
+  const { file, pickFile } = useUploadStore();
   const maxSizeBytes = useUsageStore((state) => state.limits.documentSizeBytes);
-  useEffect(() => discardDraft, [discardDraft]);
+  useEffect(() => closeDraft, []);
 
   if (!file) {
     return (

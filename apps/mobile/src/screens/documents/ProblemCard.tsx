@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -9,9 +10,10 @@ import { iconSize, spacing, useTheme } from '../../theme';
 interface ProblemCardProps {
   title: string;
   advice: string;
+  children?: ReactNode;
 }
 
-export function ProblemCard({ title, advice }: ProblemCardProps) {
+export function ProblemCard({ title, advice, children }: ProblemCardProps) {
   const { colors } = useTheme();
   useAnnouncement(`${title}. ${advice}`);
   return (
@@ -22,6 +24,7 @@ export function ProblemCard({ title, advice }: ProblemCardProps) {
           {title}
         </AppText>
         <AppText>{advice}</AppText>
+        {children && <View style={styles.footer}>{children}</View>}
       </View>
     </Card>
   );
@@ -30,4 +33,5 @@ export function ProblemCard({ title, advice }: ProblemCardProps) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
+  footer: { marginTop: spacing.sm },
 });

@@ -9,15 +9,21 @@ interface ProgressCardProps {
   /** The progress bar's accessibility label. */
   label: string;
   percent: number;
+  /** Defaults to the percentage. */
+  headline?: string;
   caption: string;
 }
 
-export function ProgressCard({ label, percent, caption }: ProgressCardProps) {
+export function ProgressCard({ label, percent, headline, caption }: ProgressCardProps) {
   useAnnouncement(caption);
   return (
     <Card style={styles.card}>
-      <AppText aria-hidden color="accent" isCentered style={styles.percent}>
-        {`${percent}%`}
+      <AppText
+        color="accent"
+        isCentered
+        style={[styles.percent, headline !== undefined && styles.headline]}
+      >
+        {headline ?? `${percent}%`}
       </AppText>
       <ProgressBar label={label} percent={percent} />
       <AppText color="secondaryText" isCentered>
@@ -30,4 +36,5 @@ export function ProgressCard({ label, percent, caption }: ProgressCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 20 },
   percent: { fontSize: 44, lineHeight: 50, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  headline: { fontSize: 30 },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ApiError } from '../../api/errors';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useLimitHandler } from '../../hooks/useLimitHandler';
@@ -13,6 +14,7 @@ import { selectRemainingDocumentCount, useUsageStore } from '../../stores/usageS
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCount } from '../../utils/formatting';
+import { describeErrorCode, hasDescription } from './documentFailures';
 import { ProblemCard } from './ProblemCard';
 import { ProgressCard } from './ProgressCard';
 import { UploadSettings } from './UploadSettings';
@@ -23,24 +25,23 @@ interface UploadFormProps {
   onUploaded: (documentId: string) => void;
 }
 
-function getUploadErrorMessage(error: unknown): string {
-  return error instanceof GlossarySyncError
-    ? 'Your glossary hasn’t synced yet. Check your connection and try again.'
-    : getErrorMessage(error);
+function describeUploadError(error: unknown): { title: string; advice: string } {
+  if (error instanceof ApiError && hasDescription(error.code)) return describeErrorCode(error.code);
+  if (error instanceof GlossarySyncError) {
+    return { title: 'Your glossary hasn’t synced', advice: 'Check your connection and try again.' };
+  }
+  return { title: 'Upload failed', advice: getErrorMessage(error) };
 }
 
 export function UploadForm({ file, onUploaded }: UploadFormProps) {
   const { percent, pickFile, uploadFile, cancelUpload } = useUploadStore();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [error, setError] = useState<unknown>(null);
 
-  const [submitFile] = useDocumentAction(
-    async () => {
-      setErrorMessage(null);
-      const document = await uploadFile(file);
-      if (document) onUploaded(document.id);
-    },
-    (error) => setErrorMessage(getUploadErrorMessage(error)),
-  );
+  const [submitFile] = useDocumentAction(async () => {
+    setError(null);
+    const document = await uploadFile(file);
+    if (document) onUploaded(document.id);
+  }, setError);
 
   if (percent !== null) {
     return (
@@ -56,7 +57,7 @@ export function UploadForm({ file, onUploaded }: UploadFormProps) {
   }
   return (
     <>
-      {errorMessage !== null && <ProblemCard title="Upload failed" advice={errorMessage} />}
+      {error !== null && <ProblemCard {...describeUploadError(error)} />}
       <UploadSettings />
       <View style={styles.footer}>
         <SubmitButton onSubmit={submitFile} />

@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,20 +12,37 @@ import { LanguageChip } from '../../components/LanguageChip';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { useLanguagePicker } from '../../hooks/useLanguagePicker';
+import { useSyncStore } from '../../stores/syncStore';
 import { useUploadStore } from '../../stores/uploadStore';
 import { createThemedStyles, spacing } from '../../theme';
 import { getLanguageName } from '../../utils/languages';
 import { OptionsSheet } from '../options/OptionsSheet';
 import { OptionsSummary } from '../options/OptionsSummary';
 
+const GUEST_TERMS_NOTE =
+  'Glossary terms added as a guest apply to documents once they’re in your account.';
+
+function useHasGuestTerms(): boolean {
+  const countGuestRecords = useSyncStore((state) => state.countGuestRecords);
+  const [hasGuestTerms, setHasGuestTerms] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      void countGuestRecords().then(({ termCount }) => setHasGuestTerms(termCount > 0));
+    }, [countGuestRecords]),
+  );
+  return hasGuestTerms;
+}
+
 export function UploadSettings() {
+  const styles = useStyles();
+  const hasGuestTerms = useHasGuestTerms();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const openOptions = () => setAreOptionsOpen(true);
 
   return (
     <>
       <UploadLanguages />
-      <ListSection>
+      <ListSection footer={hasGuestTerms ? GUEST_TERMS_NOTE : undefined}>
         <ListRow
           title="Options"
           subtitle="Tone, context and glossary"
@@ -32,8 +50,10 @@ export function UploadSettings() {
           hasChevron
           onPress={openOptions}
         />
+        <View style={styles.summary}>
+          <OptionsSummary onPress={openOptions} />
+        </View>
       </ListSection>
-      <OptionsSummary onPress={openOptions} />
       <OptionsSheet visible={areOptionsOpen} onClose={() => setAreOptionsOpen(false)} />
     </>
   );
@@ -104,4 +124,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   separated: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
   label: { minWidth: 40, paddingTop: 11 },
   chips: { flex: 1 },
+  summary: { top: -spacing.xs, paddingLeft: 48, paddingRight: spacing.xs },
 }));

@@ -76,7 +76,7 @@ const DESCRIPTIONS: Record<PlanIndependentCode, FailureDescription> = {
     remedy: 'retry',
   },
   storage_unavailable: {
-    title: 'The translation couldn’t be saved',
+    title: 'Files are unavailable right now',
     advice: 'Your file is fine. Try again in a moment.',
     remedy: 'retry',
   },
@@ -113,6 +113,10 @@ function describeCharacterLimit(plan: Plan): FailureDescription {
     : { title, advice: SPLIT_ADVICE, remedy: 'chooseFile' };
 }
 
+export function hasDescription(errorCode: string): errorCode is PlanIndependentCode {
+  return errorCode in DESCRIPTIONS;
+}
+
 export function describeErrorCode(errorCode: PlanIndependentCode): FailureDescription {
   return DESCRIPTIONS[errorCode];
 }
@@ -121,7 +125,7 @@ export function describeFailure(document: DocumentJob, plan: Plan): FailureDescr
   const { errorCode, error, pageCount } = document;
   if (errorCode === 'page_limit') return describePageLimit(pageCount, plan);
   if (errorCode === 'character_limit') return describeCharacterLimit(plan);
-  if (errorCode && errorCode in DESCRIPTIONS) return DESCRIPTIONS[errorCode];
+  if (errorCode && hasDescription(errorCode)) return DESCRIPTIONS[errorCode];
   // The server's own wording covers a code that is newer than this app version.
   return { title: 'This couldn’t be translated', advice: error ?? '', remedy: 'retry' };
 }

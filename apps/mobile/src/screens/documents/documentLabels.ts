@@ -25,3 +25,8 @@ export function formatPageRanges(pageNumbers: readonly number[]): string {
   );
   return `${pageNumbers.length === 1 ? 'Page' : 'Pages'} ${formatList(ranges)}`;
 }
+
+/** Adds a zero-width space after each underscore, so that a long name wraps between its words. */
+export function addBreakOpportunities(fileName: string): string {
+  return fileName.replaceAll('_', '_\u200B');
+}

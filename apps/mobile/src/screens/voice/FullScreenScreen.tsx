@@ -1,14 +1,14 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Snail from 'lucide-react-native/icons/snail';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeOff from 'lucide-react-native/icons/volume-off';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { LanguageText } from '../../components/LanguageText';
 import { LanguageTile } from '../../components/LanguageTile';
@@ -17,17 +17,21 @@ import { createThemedStyles, spacing } from '../../theme';
 import { countCharacters } from '../../utils/characters';
 import { getLanguageName } from '../../utils/languages';
 import { StopIcon } from './StopIcon';
-import { UnsupportedButton } from './UnsupportedButton';
 import { usePlayback } from './usePlayback';
 
 // Thai and Devanagari stack marks above and below the line.
 const LINE_HEIGHT_RATIO = 1.3;
+const MIN_FONT_SIZE = 30;
+const LETTER_WIDTH_RATIO = 0.6;
+const LATIN_GREEK_OR_CYRILLIC_WORD = /[A-Za-z\u00C0-\u052F]+/g;
 
-function getFontSize(text: string): number {
+/** Shorter text is larger, as long as its longest word fits on one line. */
+function getFontSize(text: string, lineWidth: number): number {
   const characterCount = countCharacters(text);
-  if (characterCount <= 40) return 52;
-  if (characterCount <= 120) return 40;
-  return 30;
+  if (characterCount > 120) return MIN_FONT_SIZE;
+  const wordLengths = (text.match(LATIN_GREEK_OR_CYRILLIC_WORD) ?? []).map((word) => word.length);
+  const fittingSize = Math.floor(lineWidth / (Math.max(1, ...wordLengths) * LETTER_WIDTH_RATIO));
+  return Math.max(MIN_FONT_SIZE, Math.min(characterCount > 40 ? 40 : 52, fittingSize));
 }
 
 export function FullScreenScreen({ navigation, route }: ScreenProps<'FullScreen'>) {
@@ -35,7 +39,7 @@ export function FullScreenScreen({ navigation, route }: ScreenProps<'FullScreen'
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isRotated, setIsRotated] = useState(false);
-  const fontSize = getFontSize(text);
+  const fontSize = getFontSize(text, useWindowDimensions().width - 2 * spacing.xl);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -44,10 +48,11 @@ export function FullScreenScreen({ navigation, route }: ScreenProps<'FullScreen'
         <AppText role="heading" variant="header" numberOfLines={1} style={styles.title}>
           {getLanguageName(languageCode)}
         </AppText>
-        <IconButton
-          icon={RotateCw}
-          label={isRotated ? 'Turn the text back' : 'Turn the text to the person opposite'}
-          color={isRotated ? 'accent' : 'secondaryText'}
+        <Chip
+          icon={ArrowUpDown}
+          label={isRotated ? 'Flip back' : 'Flip'}
+          accessibilityHint="Turns the text towards the person opposite"
+          hue={isRotated ? 'blue' : 'grey'}
           onPress={() => setIsRotated(!isRotated)}
         />
         <IconButton icon={X} label="Close" size={24} onPress={navigation.goBack} />
@@ -80,7 +85,9 @@ function PlaybackControls({ text, languageCode }: { text: string; languageCode: 
 
   if (unsupportedReason) {
     return (
-      <UnsupportedButton icon={VolumeOff} label="Read aloud" reason={unsupportedReason} isTinted />
+      <AppText variant="secondary" isCentered>
+        {unsupportedReason}
+      </AppText>
     );
   }
   return (

@@ -59,12 +59,12 @@ function describeFailure(failure: DictationFailure, languageName: string): Failu
     network: {
       icon: WifiOff,
       title: 'Dictation needs a connection',
-      message: 'Check your Wi-Fi or mobile data, then try again.',
+      message: 'Check your Wi-Fi or mobile data.',
       action: 'retry',
     },
     interrupted: {
       icon: CirclePause,
-      title: 'Dictation was interrupted',
+      title: 'Dictation stopped',
       message: 'It stops for a call, when another app uses the microphone or when you leave Tutti.',
       action: 'retry',
     },

@@ -63,6 +63,7 @@ export class RecognitionSession implements DictationSession {
   }
 
   cancel(): void {
+    this.isRunActive = false;
     clearTimeout(this.timeoutId);
     this.subscriptions.forEach((subscription) => subscription.remove());
     // iOS rejects deactivation until the audio engine has stopped, which `end` reports.
