@@ -5,9 +5,11 @@ import { HEALTH_PATH, healthApi } from '../api/health';
 import { getServices } from '../services/registry';
 import { onForeground } from '../utils/appState';
 import { combineCleanups } from '../utils/cleanups';
+import { createEmitter } from '../utils/emitter';
 import { createRetryTimer } from '../utils/retryTimer';
 
 const MAX_PROBE_DELAY_MS = 8_000;
+const MIN_RECONNECT_INTERVAL_MS = 5_000;
 
 interface Connectivity {
   /** The operating system's view. */
@@ -22,6 +24,7 @@ interface NetworkState extends Connectivity {
   checkConnection: () => Promise<void>;
 }
 
+const reconnections = createEmitter();
 const probeTimer = createRetryTimer(probeUnreachableServer, MAX_PROBE_DELAY_MS);
 
 export const useNetworkStore = create<NetworkState>()((_set, get) => ({
@@ -55,10 +58,29 @@ export function setServerReachable(isServerReachable: boolean): void {
   else probeTimer.schedule();
 }
 
-export function onReconnect(listener: () => void): () => void {
-  return useNetworkStore.subscribe((state, previous) => {
-    if (previous.isOffline && !state.isOffline) listener();
+export const onReconnect = reconnections.subscribe;
+
+/**
+ * Listeners send requests. If one of those always fails while another succeeds, each round is a
+ * new reconnection, so the rounds are spaced.
+ */
+function announceReconnections(): () => void {
+  let announcedAt = -Infinity;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function announceReconnection(): void {
+    announcedAt = performance.now();
+    reconnections.emit();
+  }
+
+  const unsubscribe = useNetworkStore.subscribe((state, previous) => {
+    if (state.isOffline || !previous.isOffline) return;
+    clearTimeout(timeoutId);
+    const delayMs = announcedAt + MIN_RECONNECT_INTERVAL_MS - performance.now();
+    if (delayMs > 0) timeoutId = setTimeout(announceReconnection, delayMs);
+    else announceReconnection();
   });
+  return combineCleanups(unsubscribe, () => clearTimeout(timeoutId));
 }
 
 export function startNetworkMonitoring(): () => void {
@@ -68,6 +90,7 @@ export function startNetworkMonitoring(): () => void {
       updateConnectivity({ isConnected });
       probeUnreachableServer();
     }),
+    announceReconnections(),
     onForeground(probeUnreachableServer),
     probeTimer.reset,
   );

@@ -6,7 +6,7 @@
 import { ApiError, hasErrorCode } from '../api/errors';
 import { inputLimits } from '../api/generated/catalog';
 import type { SyncApi } from '../api/sync';
-import type { SyncChange, SyncPushResult } from '../api/types';
+import type { SyncChange, SyncPage, SyncPushResult } from '../api/types';
 import { RECORD_KINDS, type RecordKind } from '../database/records';
 import {
   applyPulledPage,
@@ -68,17 +68,21 @@ async function pushPendingChanges(context: SyncContext, kind: RecordKind): Promi
   }
 }
 
+async function storePage(context: SyncContext, page: SyncPage): Promise<void> {
+  throwIfAborted(context.signal);
+  const changedKinds = await applyPulledPage(context.database, context.ownerId, page);
+  await context.onRecordsChanged?.(changedKinds);
+}
+
+/** Each page is stored while the next one downloads. */
 async function pullChanges(context: SyncContext): Promise<void> {
   const { database, api, ownerId, signal } = context;
-  let { revision } = await getSyncState(database, ownerId);
-  for (;;) {
-    const page = await api.pullPage(revision, signal);
-    throwIfAborted(signal);
-    const changedKinds = await applyPulledPage(database, ownerId, page);
-    await context.onRecordsChanged?.(changedKinds);
-    if (!page.hasMore) return;
-    revision = page.revision;
+  const { revision } = await getSyncState(database, ownerId);
+  let page = await api.pullPage(revision, signal);
+  while (page.hasMore) {
+    [page] = await Promise.all([api.pullPage(page.revision, signal), storePage(context, page)]);
   }
+  await storePage(context, page);
 }
 
 export async function syncRecords(context: SyncContext): Promise<void> {

@@ -55,9 +55,13 @@ function convertToAxiosError(error: ApiError, config: InternalAxiosRequestConfig
   });
 }
 
-function rejectOnAbort(config: InternalAxiosRequestConfig): Promise<never> {
-  return new Promise((_resolve, reject) => {
-    config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+function raceWithAbort(response: Promise<unknown>, { signal }: InternalAxiosRequestConfig) {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(new CanceledError());
+    signal?.addEventListener?.('abort', handleAbort);
+    response
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener?.('abort', handleAbort));
   });
 }
 
@@ -92,7 +96,7 @@ export function installFakeApi(): FakeApi {
   apiClient.defaults.adapter = async (config): Promise<AxiosResponse> => {
     sentConfigs.push(config);
     try {
-      const data = await Promise.race([rejectOnAbort(config), handleRequest(config)]);
+      const data = await raceWithAbort(handleRequest(config), config);
       return { config, data, status: 200, statusText: '', headers: {} };
     } catch (error) {
       throw error instanceof ApiError ? convertToAxiosError(error, config) : error;

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import type { TranslationJob } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { LanguageBadges } from '../../components/Badge';
-import { LanguageText } from '../../components/LanguageText';
 import { SwipeableCard } from '../../components/SwipeableCard';
 import type { HistoryEntry } from '../../stores/historyStore';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -17,16 +16,12 @@ import { getLanguageName } from '../../utils/languages';
 import { splitSearchTerms } from '../../utils/searchTerms';
 import { deleteEntry, openEntry } from './entryActions';
 import { createExcerpt, selectPreviewResult } from './entryPreview';
+import { EntryText } from './EntryText';
 
 interface HistoryCardProps {
   entry: HistoryEntry;
   searchText: string;
   onLongPress: (job: TranslationJob) => void;
-}
-
-/** A list or an address keeps its lines. Running text is cut sooner. */
-function getMaxLineCount(text: string): number {
-  return text.trim().includes('\n') ? 5 : 2;
 }
 
 export const HistoryCard = memo(function HistoryCard({
@@ -51,7 +46,7 @@ export const HistoryCard = memo(function HistoryCard({
     formatList(job.targetLangs.map(getLanguageName)),
     time,
     job.favourite && 'favourite',
-    isDeviceOnly && 'only on this device',
+    isDeviceOnly && 'only on this phone',
   ];
 
   return (
@@ -63,14 +58,14 @@ export const HistoryCard = memo(function HistoryCard({
       onDelete={() => deleteEntry(job)}
     >
       <View style={styles.titleRow}>
-        <LanguageText
+        <EntryText
           languageCode={job.detectedLang ?? job.sourceLang}
           variant="cardTitle"
-          numberOfLines={getMaxLineCount(sourceExcerpt)}
+          searchTerms={searchTerms}
           style={styles.title}
         >
           {sourceExcerpt}
-        </LanguageText>
+        </EntryText>
         <View style={styles.status}>
           {isDeviceOnly && <CloudOff size={iconSize.chip} color={colors.outline} />}
           {job.favourite && <Star size={iconSize.chip} color={colors.star} fill={colors.star} />}
@@ -80,14 +75,14 @@ export const HistoryCard = memo(function HistoryCard({
         </View>
       </View>
       {result && (
-        <LanguageText
+        <EntryText
           languageCode={result.targetLang}
           color="secondaryText"
-          numberOfLines={getMaxLineCount(resultExcerpt)}
+          searchTerms={searchTerms}
           style={styles.translation}
         >
           {resultExcerpt}
-        </LanguageText>
+        </EntryText>
       )}
       <LanguageBadges codes={job.targetLangs} />
     </SwipeableCard>

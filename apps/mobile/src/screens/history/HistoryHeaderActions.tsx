@@ -101,7 +101,7 @@ export function HistoryHeaderActions({ summary, favouritesOnly }: HistoryHeaderA
       <Confirmation
         visible={openSheet === 'clear'}
         title="Clear all history?"
-        message={`This deletes your translations${hasFavourites ? ' and favourites' : ''} from ${hasAccount ? 'all your devices' : 'this device'}. It can’t be undone.`}
+        message={`This deletes your translations${hasFavourites ? ' and favourites' : ''} from ${hasAccount ? 'all your devices' : 'this phone'}. It can’t be undone.`}
         confirmLabel="Clear history"
         isDestructive
         alternative={

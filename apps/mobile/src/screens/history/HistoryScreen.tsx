@@ -27,6 +27,8 @@ export function HistoryScreen() {
   const { list, hasFailed, reloadEntries, loadNextPage } = useHistoryEntries(filter);
   const summary = useHistorySummary();
   const openMenu = useCallback((job: TranslationJob) => setMenu({ job, visible: true }), []);
+  const isHistoryEmpty =
+    list?.entries.length === 0 && !list.filter.searchText && !list.filter.favouritesOnly;
 
   useScrollToTop(listRef);
   useEffect(() => onUserDataCleared(() => setFilter(NO_FILTER)), []);
@@ -52,7 +54,7 @@ export function HistoryScreen() {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <HistoryFilters filter={filter} onChange={setFilter} />
+            {!isHistoryEmpty && <HistoryFilters filter={filter} onChange={setFilter} />}
             <SyncNotice guestJobCount={summary.guestJobCount} />
           </View>
         }

@@ -26,16 +26,14 @@ export function SyncNotice({ guestJobCount }: { guestJobCount: number }) {
   }
   if (status === 'failed') {
     const action = { label: 'Retry', onPress: syncNow };
-    return (
-      <Banner message="Couldn’t sync. Your changes are safe on this device." action={action} />
-    );
+    return <Banner message="Couldn’t sync. Your changes are safe on this phone." action={action} />;
   }
   if (guestJobCount === 0) return null;
   return (
     <Banner
       hue="blue"
       icon={CloudOff}
-      message={`${formatCount(guestJobCount, 'translation is', 'translations are')} only on this device.`}
+      message={`${formatCount(guestJobCount, 'translation is', 'translations are')} only on this phone.`}
       action={{ label: 'Upload', onPress: () => uploadGuestRecords().catch(showErrorToast) }}
     />
   );

@@ -1,3 +1,5 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import type { TranslationJob, TranslationResult } from '../../api/types';
 import { countCharacters } from '../../utils/characters';
 import { foldForSearch } from '../../utils/searchFolding';
@@ -5,7 +7,8 @@ import { foldForSearch } from '../../utils/searchFolding';
 const MAX_EXCERPT_LENGTH = 240;
 /** A match that starts later than this may lie outside the lines that a card shows. */
 const MAX_VISIBLE_MATCH_OFFSET = 40;
-const LEADING_CONTEXT_LENGTH = 15;
+const LEADING_CONTEXT_LENGTH = 20;
+const PARTIAL_WORD = /^\S*\s+/;
 
 /** Returns the offset in code points of the first term that occurs, or null. */
 function findMatchOffset(text: string, searchTerms: string[]): number | null {
@@ -18,12 +21,39 @@ function findMatchOffset(text: string, searchTerms: string[]): number | null {
 /** Returns the start of `text`, or the part around a match that lies further on. */
 export function createExcerpt(text: string, searchTerms: string[]): string {
   const offset = findMatchOffset(text, searchTerms) ?? 0;
-  const start = offset > MAX_VISIBLE_MATCH_OFFSET ? offset - LEADING_CONTEXT_LENGTH : 0;
-  const excerpt = [...text]
-    .slice(start, start + MAX_EXCERPT_LENGTH)
-    .join('')
-    .trim();
-  return start > 0 ? `…${excerpt}` : excerpt;
+  const characters = [...text];
+  const sliceText = (start: number, end: number) => characters.slice(start, end).join('');
+  if (offset <= MAX_VISIBLE_MATCH_OFFSET) return sliceText(0, MAX_EXCERPT_LENGTH).trim();
+
+  const context = sliceText(offset - LEADING_CONTEXT_LENGTH, offset).replace(PARTIAL_WORD, '');
+  return `…${context}${sliceText(offset, offset + MAX_EXCERPT_LENGTH)}`.trim();
+}
+
+export interface TextSpan {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Splits `text` at the occurrences of `searchTerms`, never between a letter and its marks. */
+export function splitAtMatches(text: string, searchTerms: string[]): TextSpan[] {
+  const clusters = [...splitGraphemes(text)];
+  const foldedClusters = clusters.map(foldForSearch);
+  const foldedText = foldedClusters.join('');
+  const spans: TextSpan[] = [];
+  let offset = 0;
+  let matchEnd = 0;
+
+  clusters.forEach((cluster, index) => {
+    for (const term of searchTerms) {
+      if (foldedText.startsWith(term, offset)) matchEnd = Math.max(matchEnd, offset + term.length);
+    }
+    const isMatch = offset < matchEnd;
+    const lastSpan = spans.at(-1);
+    if (lastSpan?.isMatch === isMatch) lastSpan.text += cluster;
+    else spans.push({ text: cluster, isMatch });
+    offset += foldedClusters[index]?.length ?? 0;
+  });
+  return spans;
 }
 
 /** Returns the translation that matches the search, or else the first one. */

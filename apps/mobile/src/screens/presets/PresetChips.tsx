@@ -29,6 +29,7 @@ export function PresetChips({ selectedCodes, onApply }: PresetChipsProps) {
           <Chip
             key={id}
             label={name}
+            style={{ maxWidth: '60%' }}
             onPress={() => onApply(langs)}
             {...(isApplied(langs) && {
               hue: 'blue',
