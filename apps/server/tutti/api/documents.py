@@ -27,8 +27,9 @@ async def upload_document(
     context: Context, caller: CurrentCaller, user: CurrentUser, request: Request
 ) -> Document:
     await submission.check_upload_allowed(context, user)
-    async with open_upload(request, caller.limits) as upload:
-        job = await submission.submit_upload(context, caller, upload)
+    with context.upload_limit_per_ip.acquire_slot(caller.ip_hash):
+        async with open_upload(request, caller.limits) as upload:
+            job = await submission.submit_upload(context, caller, upload)
     return queries.convert_to_document(job)
 
 

@@ -4,7 +4,7 @@ import logging
 
 from celery import Celery
 from celery.schedules import crontab
-from celery.signals import worker_process_init
+from celery.signals import setup_logging, worker_process_init
 
 from tutti.core.worker_settings import WorkerSettings
 from tutti.services.context import Dependencies
@@ -36,10 +36,9 @@ def create_worker_app(dependencies: Dependencies, worker_settings: WorkerSetting
         worker_prefetch_multiplier=1,
         task_time_limit=worker_settings.task_timeout_seconds,
         worker_max_memory_per_child=PROCESS_RECYCLE_KIBIBYTES,
+        # A running job does not need the broker.
         worker_cancel_long_running_tasks_on_connection_loss=False,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
-        worker_redirect_stdouts=False,
         broker_connection_max_retries=None,
         # The default scheduler keeps its state in a local file.
         beat_scheduler="celery.beat:Scheduler",
@@ -48,9 +47,14 @@ def create_worker_app(dependencies: Dependencies, worker_settings: WorkerSetting
     runtime = TaskRuntime(dependencies, worker_settings, queue)
     worker_process_init.connect(runtime.limit_process_memory)
     _register_tasks(app, runtime)
+    return app
+
+
+@setup_logging.connect
+def configure_celery_loggers(**_: object) -> None:
+    """A receiver of this signal also stops Celery from replacing the entry point's log setup."""
     for logger_name in VERBOSE_LOGGER_NAMES:
         logging.getLogger(logger_name).setLevel(logging.WARNING)
-    return app
 
 
 async def remove_expired_data(context: WorkerContext) -> None:

@@ -1,15 +1,19 @@
 """The Celery application, in real worker processes where their behaviour matters."""
 
 import os
+import resource
 import sys
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
+from celery.signals import worker_process_init
 
 from dev.processes import run_process
 from tests.documents.jobs.support import wait_until
 from tests.support import dump_database
 from tutti.core.clock import get_utc_now
+from tutti.core.plans import MEBIBYTE
 from tutti.core.worker_settings import WorkerSettings
 from tutti.models.tokens import SignInToken
 from tutti.tasks.app import create_worker_app
@@ -53,6 +57,17 @@ def test_worker_removes_the_files_of_a_deleted_account(api, run_worker, list_sto
 
     with run_worker():
         wait_until(lambda: list_stored_files() == [])
+
+
+def test_pool_process_starts_under_the_memory_limit(dependencies):
+    with (
+        create_worker_app(dependencies, WorkerSettings(memory_limit_mebibytes=700)),
+        patch.object(sys, "platform", "linux"),
+        patch.object(resource, "setrlimit") as set_limit,
+    ):
+        worker_process_init.send(sender=None)
+
+    set_limit.assert_called_with(resource.RLIMIT_DATA, (700 * MEBIBYTE, 700 * MEBIBYTE))
 
 
 def test_scheduled_tasks_remove_expired_tokens_and_orphaned_files(

@@ -1,6 +1,6 @@
 import os
 from datetime import timedelta
-from unittest.mock import ANY, call, patch
+from unittest.mock import ANY, AsyncMock, call
 
 from sqlalchemy.exc import OperationalError
 
@@ -97,18 +97,19 @@ def test_only_lost_broker_messages_are_replaced(api, worker):
     assert len(worker.consume_messages(JOB_QUEUE_NAME)) == 2
 
 
-def test_job_outlasts_a_database_outage(api, worker, database, engine_blocker):
+def test_job_outlasts_a_database_outage(api, worker, database, engine_blocker, monkeypatch):
+    transactions = AsyncMock(wraps=database.run_transaction)
+    monkeypatch.setattr(database, "run_transaction", transactions)
     document_id = api.upload_document()
     job = worker.start_job()
     engine_blocker.wait_for_call()
 
-    outage = OperationalError(None, None, ConnectionRefusedError())
-    with patch.object(database, "run_transaction", side_effect=outage) as failing_transaction:
-        wait_until(
-            lambda: call(job_state.record_heartbeat, ANY, ANY) in failing_transaction.mock_calls
-        )
-        engine_blocker.release()
-        wait_until(lambda: call(job_state.complete_job, ANY, ANY) in failing_transaction.mock_calls)
+    transactions.side_effect = OperationalError(None, None, ConnectionRefusedError())
+    transactions.reset_mock()
+    wait_until(lambda: call(job_state.record_heartbeat, ANY, ANY) in transactions.mock_calls)
+    engine_blocker.release()
+    wait_until(lambda: transactions.mock_calls.count(call(job_state.complete_job, ANY, ANY)) > 1)
+    transactions.side_effect = None
     job.result()
 
     assert api.get_status(document_id) == "done"

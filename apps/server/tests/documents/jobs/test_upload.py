@@ -1,7 +1,7 @@
 import httpx2
 import pytest
 
-from tests.documents.jobs.support import THREE_PAGE_DOCX, get_error
+from tests.documents.jobs.support import THREE_PAGE_DOCX, DocumentsApi, get_error
 from tutti.core.plans import MEBIBYTE, PLAN_LIMITS, Plan
 from tutti.services.documents.file_types import FileType
 from tutti.services.documents.queue import JOB_QUEUE_NAME, PROCESS_JOB_TASK_NAME
@@ -156,6 +156,12 @@ def test_upload_to_full_storage_is_refused_and_leaves_nothing(api, fill_storage,
 
     assert get_error(response) == (503, "storage_unavailable")
     assert (api.list_ids(), list_stored_files()) == ([], [])
+
+
+def test_upload_past_the_concurrency_limit_per_ip_is_refused(create_client, user):
+    api = DocumentsApi(create_client(max_uploads_per_ip=0), user)
+
+    assert get_error(api.post_upload()) == (503, "overloaded")
 
 
 def test_openapi_describes_the_multipart_body(client):

@@ -130,7 +130,7 @@ def count_active_jobs(session: Session) -> dict[DocumentStatus, int]:
         .where(col(DocumentJob.status).in_(ACTIVE_STATUSES))
         .group_by(col(DocumentJob.status))
     ).all()
-    return dict.fromkeys(ACTIVE_STATUSES, 0) | dict(job_counts)
+    return {status: dict(job_counts).get(status, 0) for status in ACTIVE_STATUSES}
 
 
 def _lock_job(session: Session, attempt: DocumentJob) -> DocumentJob:

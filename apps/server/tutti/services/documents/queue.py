@@ -7,10 +7,12 @@ take the next one. So a duplicate message is harmless, and a lost one can be rep
 import logging
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
+from typing import cast
 
 from celery import Celery
 from kombu import Connection, Queue
 from kombu.exceptions import OperationalError
+from kombu.transport.redis import Channel
 from redis import RedisError
 
 from tutti.core.redis_client import TIMEOUT_SECONDS
@@ -51,7 +53,8 @@ class DocumentQueue:
     def restore_job_messages(self, queued_job_count: int) -> None:
         """Send job messages until the broker holds one for each queued job."""
         with _suppress_broker_errors(), self._open_connection() as connection:
-            message_count = connection.default_channel.queue_declare(JOB_QUEUE_NAME).message_count
+            channel = cast(Channel, connection.default_channel)
+            _, message_count, _ = channel.queue_declare(JOB_QUEUE_NAME)
             for _ in range(queued_job_count - message_count):
                 self._send_job_message(connection)
 

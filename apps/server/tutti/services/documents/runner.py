@@ -8,7 +8,7 @@ from contextlib import aclosing, suppress
 from typing import NoReturn, TypeVar, TypeVarTuple
 
 from sqlmodel import Session
-from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_exponential
+from tenacity import AsyncRetrying, retry_if_exception_type, stop_after_delay, wait_exponential
 
 from tutti.core.database import DATABASE_UNAVAILABLE_ERRORS
 from tutti.core.document_errors import DocumentError, DocumentErrorCode
@@ -116,17 +116,17 @@ class _AttemptRunner:
                 await self._run_transaction(job_state.record_engine_call, self._attempt, page_count)
                 self._attempt.has_called_engine = True
 
-    @retry(
-        retry=retry_if_exception_type(DATABASE_UNAVAILABLE_ERRORS),
-        stop=stop_after_delay(DATABASE_RETRY_TIMEOUT_SECONDS),
-        wait=wait_exponential(multiplier=0.05, max=2),
-        reraise=True,
-    )
     async def _run_transaction(
         self, function: Callable[[Session, *Arguments], Result], *arguments: *Arguments
     ) -> Result:
         """Retry through a MySQL restart, so that engine calls already paid for are not lost."""
-        return await self._context.database.run_transaction(function, *arguments)
+        call_with_retries = AsyncRetrying(
+            retry=retry_if_exception_type(DATABASE_UNAVAILABLE_ERRORS),
+            stop=stop_after_delay(DATABASE_RETRY_TIMEOUT_SECONDS),
+            wait=wait_exponential(multiplier=0.05, max=2),
+            reraise=True,
+        )
+        return await call_with_retries(self._context.database.run_transaction, function, *arguments)
 
 
 def _classify_exception(exception: Exception) -> DocumentError:
