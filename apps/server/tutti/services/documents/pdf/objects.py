@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from decimal import Decimal
 
-from pikepdf import Array, Dictionary, Object
+from pikepdf import Array, Dictionary, Name, Object
 
 from tutti.services.documents.pdf.geometry import Box, enclose_points
 
@@ -36,6 +36,11 @@ def get_box(parent: Object, key: str) -> Box | None:
             return enclose_points([(x0, y0), (x1, y1)])
         case _:
             return None
+
+
+def get_resource(resources: Object, category: str, name: object) -> Object | None:
+    resource = get_dictionary(resources, category).get(name) if isinstance(name, Name) else None
+    return resource if isinstance(resource, Object) else None
 
 
 def get_annotation_boxes(page: Object, subtype: str) -> dict[int, Box]:

@@ -19,9 +19,10 @@ from tutti.services.documents.pdf.extraction.content import (
 )
 from tutti.services.documents.pdf.extraction.fonts import Font
 from tutti.services.documents.pdf.extraction.glyphs import get_text_space_scale
-from tutti.services.documents.pdf.objects import copy_without, get_dictionary
+from tutti.services.documents.pdf.objects import copy_without, get_resource
 
 OVERLAY_NAME = Name("/Translation")
+FIRST_CLIPPING_RENDER_MODE = 4
 
 _CLOSING_OPERATORS = {"BT": "ET", "BMC": "EMC", "BDC": "EMC", "q": "Q"}
 _SOURCE_TEXT_KEYS = ("/ActualText", "/Alt", "/E", "/Lang")
@@ -82,6 +83,7 @@ class _StreamRewriter:
         self._fonts = Dictionary()
         self._xobjects = Dictionary()
         self._text_offset = 0.0
+        self._clipping_runs: list[TextRun] = []
 
     def rewrite_instructions(self) -> list[Instruction]:
         """Also balance the paired operators, so that no state leaks into the overlay."""
@@ -105,30 +107,38 @@ class _StreamRewriter:
     def _rewrite_instruction(self, index: int, operator: str) -> list[Instruction]:
         stream, instruction = self._stream, self._stream.instructions[index]
         if run := stream.text_runs.get(index):
+            if run.state.render_mode >= FIRST_CLIPPING_RENDER_MODE:
+                self._clipping_runs.append(run)
             return self._rewrite_text(run, operator, instruction)
         if font := stream.fonts.get(index):
             return self._keep_font(instruction) if font in self._used_fonts else []
         if (path := stream.paths.get(index)) and path.is_removed:
             return [_create_instruction("n")]
+        if operator == "ET":
+            return [instruction, *self._replace_text_clip()]
         if operator == "Do":
             return self._rewrite_xobject(index, instruction)
         if operator == "BDC":
             return [self._remove_actual_text(instruction)]
         return [instruction]
 
-    def _find_resource(self, category: str, name: object) -> Object | None:
-        resources = get_dictionary(self._stream.resources, category)
-        resource = resources.get(name) if isinstance(name, Name) else None
-        return resource if isinstance(resource, Object) else None
+    def _replace_text_clip(self) -> list[Instruction]:
+        """Without an empty clip, a picture that filled the removed letters would fill its box."""
+        runs, self._clipping_runs = self._clipping_runs, []
+        if not runs or any(map(_keeps_glyphs, runs)):
+            return []
+        return [_create_instruction("re", 0, 0, 0, 0), *map(_create_instruction, ("W", "n"))]
 
     def _keep_font(self, instruction: Instruction) -> list[Instruction]:
-        name = Name(instruction.operands[0])
-        if (font := self._find_resource("/Font", name)) is not None:
+        name = instruction.operands[0]
+        if (font := get_resource(self._stream.resources, "/Font", name)) is not None:
             self._fonts[name] = font
         return [instruction]
 
     def _rewrite_xobject(self, index: int, instruction: Instruction) -> list[Instruction]:
-        original = self._find_resource("/XObject", next(iter(get_operands(instruction)), None))
+        original = get_resource(
+            self._stream.resources, "/XObject", next(iter(get_operands(instruction)), None)
+        )
         xobject = self._forms.get(index, original)
         if xobject is None:
             return []
@@ -139,7 +149,7 @@ class _StreamRewriter:
     def _remove_actual_text(self, instruction: Instruction) -> Instruction:
         match get_operands(instruction):
             case [tag, operand]:
-                properties = self._find_resource("/Properties", operand) or operand
+                properties = get_resource(self._stream.resources, "/Properties", operand) or operand
                 if isinstance(properties, Dictionary) and properties.keys() & {*_SOURCE_TEXT_KEYS}:
                     return _create_instruction(
                         "BDC", tag, copy_without(properties, _SOURCE_TEXT_KEYS)

@@ -43,6 +43,7 @@ class GraphicsState(NamedTuple):
     stroke: Paint
     matrix: Matrix = Matrix()
     opacity: float = 1
+    group_opacity: float = 1
     line_width: float = 1
     font: Font | None = None
     font_size: float = 0
@@ -145,6 +146,7 @@ class PageContent:
     text_runs: list[TextRun] = field(default_factory=list)
     graphics: list[Graphic] = field(default_factory=list)
     instruction_count: int = 0
+    text_byte_count: int = 0
 
     @property
     def next_paint_order(self) -> int:

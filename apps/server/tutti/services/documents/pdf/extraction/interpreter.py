@@ -19,16 +19,24 @@ from tutti.services.documents.pdf.extraction.content import (
     TextRun,
     get_operands,
 )
+from tutti.services.documents.pdf.extraction.fonts import Font
 from tutti.services.documents.pdf.extraction.resources import ResourceCache
 from tutti.services.documents.pdf.extraction.state_operators import (
     STATE_OPERATORS,
     apply_state_operator,
 )
 from tutti.services.documents.pdf.geometry import Box, Matrix, enclose_boxes
-from tutti.services.documents.pdf.objects import NUMBER_TYPES, get_box, get_dictionary, get_numbers
+from tutti.services.documents.pdf.objects import (
+    NUMBER_TYPES,
+    get_box,
+    get_dictionary,
+    get_numbers,
+    get_resource,
+)
 
 MAX_FORM_DEPTH = 28
 MAX_INSTRUCTIONS_PER_PAGE = 1_000_000
+MAX_TEXT_BYTES_PER_PAGE = 300_000
 DEFAULT_PAGE_BOX = Box(0, 0, 612, 792)
 UNIT_SQUARE = Box(0, 0, 1, 1)
 
@@ -117,19 +125,18 @@ class _Interpreter:
             case "EMC" if len(self._marked_contents) > 1:
                 self._marked_contents.pop()
             case "Do":
-                self._draw_xobject(index, self._get_resource("/XObject", instruction.operands[0]))
+                self._draw_xobject(
+                    index, get_resource(self._stream.resources, "/XObject", instruction.operands[0])
+                )
             case "INLINE IMAGE":
                 self._add_graphic(GraphicKind.IMAGE, UNIT_SQUARE.transform(self._state.matrix))
             case "sh":
                 self._add_graphic(GraphicKind.SHADING, self._state.clip)
 
     def _set_font(self, index: int, name: Object, size: Object) -> None:
-        font = self._cache.get_font(self._get_resource("/Font", name))
+        font = self._cache.get_font(get_resource(self._stream.resources, "/Font", name))
         self._state = self._state._replace(font=font, font_size=float(size))
         self._stream.fonts[index] = font
-
-    def _get_resource(self, category: str, name: Object) -> Object | None:
-        return get_dictionary(self._stream.resources, category).get(Name(name))
 
     def _start_line(self, operator: str, numbers: list[float]) -> None:
         if operator in ("BT", "Tm"):
@@ -157,7 +164,7 @@ class _Interpreter:
             if isinstance(element, NUMBER_TYPES):
                 items.append(float(element))
             elif isinstance(element, String):
-                items += font.split_codes(bytes(element))
+                items += self._split_codes(font, bytes(element))
         run = TextRun(
             state=self._state,
             font=font,
@@ -171,10 +178,17 @@ class _Interpreter:
         self._stream.text_runs[index] = run
         self._page.text_runs.append(run)
 
+    def _split_codes(self, font: Font, string: bytes) -> list[bytes]:
+        self._page.text_byte_count += len(string)
+        if self._page.text_byte_count > MAX_TEXT_BYTES_PER_PAGE:
+            detail = f"a page exceeds MAX_TEXT_BYTES_PER_PAGE={MAX_TEXT_BYTES_PER_PAGE}"
+            raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, detail)
+        return font.split_codes(string)
+
     def _begin_marked_content(self, properties: Object | None = None) -> None:
         current = self._marked_contents[-1]
         if isinstance(properties, Name):
-            properties = self._get_resource("/Properties", properties)
+            properties = get_resource(self._stream.resources, "/Properties", properties)
         if self._cache.is_layer_hidden(properties):
             current = MarkedContent(is_in_hidden_layer=True)
         elif isinstance(properties, Dictionary) and not current.actual_text:
@@ -225,6 +239,8 @@ class _Interpreter:
             raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, detail)
         matrix = Matrix(*get_numbers(form, "/Matrix")).multiply(self._state.matrix)
         state = self._state._replace(matrix=matrix)
+        if "/Group" in form:
+            state = state._replace(opacity=1, group_opacity=state.opacity * state.group_opacity)
         if box := get_box(form, "/BBox"):
             state = state._replace(clip=state.clip.clip_to(box.transform(matrix)))
         stream = _parse_stream(form, get_dictionary(form, "/Resources") or self._stream.resources)

@@ -7,9 +7,9 @@ from statistics import median_low
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_api
-from PIL import Image, ImageChops
+from PIL import Image, ImageChops, ImageDraw
 
-from tutti.services.documents.pdf.extraction.content import PageContent, Rgb
+from tutti.services.documents.pdf.extraction.content import BLACK, PageContent, Rgb
 from tutti.services.documents.pdf.extraction.interpreter import MAX_FORM_DEPTH
 from tutti.services.documents.pdf.geometry import Box, Matrix
 
@@ -38,6 +38,9 @@ class PageRendering:
         self._difference = ImageChops.difference(with_text, self._background)
         left, bottom = content.box.left, content.box.bottom
         self._pixel_matrix = Matrix(scale, 0, 0, -scale, -left * scale, bottom * scale)
+
+    def ignore_text(self, box: Box) -> None:
+        ImageDraw.Draw(self._difference).rectangle(box.transform(self._pixel_matrix), fill=BLACK)
 
     def shows_text(self, box: Box) -> bool:
         histogram = self._crop_image(self._difference, box).convert("L").histogram()

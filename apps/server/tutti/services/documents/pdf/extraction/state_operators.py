@@ -5,7 +5,7 @@ from pikepdf import Dictionary, Name, Object
 from tutti.services.documents.pdf.extraction.content import GraphicsState, Paint
 from tutti.services.documents.pdf.extraction.resources import ResourceCache
 from tutti.services.documents.pdf.geometry import Matrix
-from tutti.services.documents.pdf.objects import get_array, get_dictionary, get_number
+from tutti.services.documents.pdf.objects import get_array, get_number, get_resource
 
 _DEVICE_COLOR_SPACES = {"g": Name.DeviceGray, "rg": Name.DeviceRGB, "k": Name.DeviceCMYK}
 _FILL_OPERATORS = {"g", "rg", "k", "cs", "sc", "scn"}
@@ -28,7 +28,7 @@ def apply_state_operator(
         stroke = _read_paint(state.stroke, operator.lower(), operands, resources, cache)
         return state._replace(stroke=stroke)
     if operator == "gs":
-        parameters = get_dictionary(resources, "/ExtGState").get(Name(operands[0]))
+        parameters = get_resource(resources, "/ExtGState", operands[0])
         return _apply_parameter_dictionary(state, parameters, cache)
     return _set_parameter(state, operator, [float(operand) for operand in operands])
 
@@ -71,9 +71,8 @@ def _read_paint(
     current: Paint, operator: str, operands: list[Object], resources: Object, cache: ResourceCache
 ) -> Paint:
     if operator == "cs":
-        name = Name(operands[0])
-        color_space = get_dictionary(resources, "/ColorSpace").get(name)
-        return cache.get_paint(color_space if isinstance(color_space, Object) else name, ())
+        color_space = get_resource(resources, "/ColorSpace", operands[0])
+        return cache.get_paint(Name(str(operands[0])) if color_space is None else color_space, ())
     is_pattern = isinstance(operands[-1], Name)
     components = () if is_pattern else tuple(float(operand) for operand in operands)
     return cache.get_paint(_DEVICE_COLOR_SPACES.get(operator, current.color_space), components)

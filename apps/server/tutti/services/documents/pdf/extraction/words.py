@@ -169,7 +169,7 @@ def _place_run(run: TextRun) -> _RunPlacement | None:
         family=font.family,
         size=round(size, 1),
         color=(state.stroke if state.render_mode in STROKE_ONLY_MODES else state.fill).rgb,
-        opacity=state.opacity,
+        opacity=state.opacity * state.group_opacity,
         is_bold=font.is_bold or state.render_mode in FILL_AND_STROKE_MODES,
         is_italic=font.is_italic or is_skewed,
     )

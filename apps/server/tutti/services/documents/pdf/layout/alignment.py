@@ -1,21 +1,30 @@
 """Infers how a paragraph is aligned. Thresholds are in ems."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Sequence
 
+from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.geometry import Box
+from tutti.services.documents.pdf.layout.line_breaks import (
+    MIN_PROSE_LINE_COUNT,
+    MIN_PROSE_WIDTH,
+    find_shared_alignment,
+)
 from tutti.services.documents.pdf.layout.model import Alignment, Paragraph
 from tutti.services.documents.pdf.layout.obstacles import Obstacle
 from tutti.services.documents.pdf.layout.surroundings import Surroundings
 
-EXACT_TOLERANCE = 0.12
+EXACT_TOLERANCE = 0.15
 LOOSE_TOLERANCE = 0.35
+MIN_SPREAD_RATIO = 8
 MIN_JUSTIFIED_WIDTH = 10.0
 MIN_JUSTIFIED_LINE_SHARE = 0.8
 MAX_CELL_PADDING = 1.0
 MAX_LABEL_WIDTH = 12.0
 NEIGHBORHOOD_HEIGHT = 14.0
-START_EDGE_VOTE_WEIGHT = 2
+RELIABLE_VOTE_WEIGHT = 2
+# One distant neighbour can share a centre or an end edge by chance.
+MIN_VOTE_WEIGHT = 11
 
 
 def find_column_neighbors(paragraph: Paragraph, page: Surroundings) -> list[Paragraph]:
@@ -23,6 +32,11 @@ def find_column_neighbors(paragraph: Paragraph, page: Surroundings) -> list[Para
     area = paragraph.box.expand(0, NEIGHBORHOOD_HEIGHT * paragraph.size)
     nearby = page.texts.find_overlapping(area)
     return [other for other in nearby if isinstance(other, Paragraph) and other is not paragraph]
+
+
+def is_running_text(paragraph: Paragraph) -> bool:
+    is_wide = paragraph.box.width >= MIN_PROSE_WIDTH * paragraph.size
+    return is_wide and len(paragraph.lines) >= MIN_PROSE_LINE_COUNT
 
 
 def is_justified(paragraph: Paragraph, neighbors: Sequence[Paragraph]) -> bool:
@@ -71,12 +85,13 @@ def _measure_spreads(boxes: Sequence[Box]) -> dict[Alignment, float]:
     }
 
 
-def _find_only_alignment(boxes: Sequence[Box], size: float, tolerance: float) -> Alignment | None:
+def _find_only_alignment(boxes: Sequence[Box], size: float) -> Alignment | None:
     """Return the one edge that `boxes` share, or None if they share none or have equal widths."""
     spreads = _measure_spreads(boxes)
     best = min(spreads, key=spreads.__getitem__)
-    is_distinct = max(spreads.values()) > 2 * tolerance * size
-    return best if spreads[best] <= tolerance * size and is_distinct else None
+    max_spread = max(spreads.values())
+    is_distinct = max_spread > max(2 * LOOSE_TOLERANCE * size, MIN_SPREAD_RATIO * spreads[best])
+    return best if spreads[best] <= LOOSE_TOLERANCE * size and is_distinct else None
 
 
 def _infer_from_lines(paragraph: Paragraph) -> Alignment | None:
@@ -84,7 +99,7 @@ def _infer_from_lines(paragraph: Paragraph) -> Alignment | None:
     if len(boxes) == 1:
         return None
     start = get_start_alignment(paragraph)
-    alignment = _find_only_alignment(boxes, paragraph.size, LOOSE_TOLERANCE)
+    alignment = _find_only_alignment(boxes, paragraph.size)
     if paragraph.box.width <= MAX_LABEL_WIDTH * paragraph.size:
         return alignment
     # A justified paragraph with an indent and a full last line shares only its end edge.
@@ -96,21 +111,30 @@ def _infer_from_lines(paragraph: Paragraph) -> Alignment | None:
 
 def _infer_from_neighbors(paragraph: Paragraph, neighbors: Sequence[Paragraph]) -> Alignment | None:
     """Each neighbour that shares exactly one edge votes for it; nearer ones count for more."""
-    votes: Counter[Alignment] = Counter()
-    box, size = paragraph.box, paragraph.size
+    votes: defaultdict[Alignment, float] = defaultdict(float)
+    box, start = paragraph.box, get_start_alignment(paragraph)
     for other in neighbors:
-        alignment = _find_only_alignment([box, other.box], size, EXACT_TOLERANCE)
-        is_full_line = (
-            alignment is Alignment.get_start(not paragraph.is_right_to_left)
-            and box.width > 2 * MAX_LABEL_WIDTH * size
-        )
-        fills_column = len(other.lines) > 1 and abs(other.box.width - box.width) < size
-        if alignment and not is_full_line and not fills_column:
-            distance = max(other.box.top - box.bottom, box.top - other.box.bottom) / size
-            votes[alignment] += round(NEIGHBORHOOD_HEIGHT - distance) + 1
-    if votes:
-        votes[get_start_alignment(paragraph)] *= START_EDGE_VOTE_WEIGHT
-    return max(votes, key=votes.__getitem__, default=None)
+        if alignment := _get_vote(paragraph, other):
+            distance = max(other.box.top - box.bottom, box.top - other.box.bottom) / paragraph.size
+            weight = RELIABLE_VOTE_WEIGHT if alignment is start or is_running_text(other) else 1
+            votes[alignment] += weight * (NEIGHBORHOOD_HEIGHT - distance + 1)
+    credible = (
+        side for side, weight in votes.items() if side is start or weight >= MIN_VOTE_WEIGHT
+    )
+    return max(credible, key=votes.__getitem__, default=None)
+
+
+def _get_vote(paragraph: Paragraph, other: Paragraph) -> Alignment | None:
+    """A line that fills its column shares the end edge by chance, so it counts for the start."""
+    box, size = paragraph.box, paragraph.size
+    alignment = find_shared_alignment(box, other.box, EXACT_TOLERANCE * size)
+    if alignment is None:
+        return None
+    width_difference = abs(other.box.width - box.width) / size
+    is_long = box.width > 2 * MAX_LABEL_WIDTH * size and alignment is not Alignment.CENTER
+    if is_long or (is_running_text(other) and width_difference <= MAX_CELL_PADDING):
+        return get_start_alignment(paragraph)
+    return alignment if width_difference > 2 * EXACT_TOLERANCE else None
 
 
 def _infer_from_position(paragraph: Paragraph, page: Surroundings) -> Alignment | None:
@@ -128,5 +152,6 @@ def _infer_from_position(paragraph: Paragraph, page: Surroundings) -> Alignment 
     centers = (page.page_box.center_x, page.text_area.center_x)
     is_centered = any(abs(box.center_x - center) <= LOOSE_TOLERANCE * size for center in centers)
     is_in_figure = isinstance(on_left, Obstacle) or isinstance(on_right, Obstacle)
-    is_label = is_in_figure and box.width <= MAX_LABEL_WIDTH * size
+    is_code = paragraph.style.family is FontFamily.MONO
+    is_label = is_in_figure and not is_code and box.width <= MAX_LABEL_WIDTH * size
     return Alignment.CENTER if is_centered or is_label else None

@@ -21,6 +21,7 @@ MAX_SPACE_VARIATION = 1.35
 MAX_SENTENCE_SPACE_VARIATION = 3.2
 NEIGHBOR_DISTANCE = 1.0
 EDGE_TOLERANCE = 0.4
+EVEN_SPACE_TOLERANCE = 0.06
 MIN_LEADER_LENGTH = 4
 MAX_LEADER_GAP = 2.0
 
@@ -105,7 +106,7 @@ def _get_max_plain_space(row: Line) -> float:
 
 
 def _has_divider(gap: Box, obstacles: Sequence[Obstacle]) -> bool:
-    return any(gap.overlaps(box) and box.width < gap.width for (box,) in obstacles)
+    return any(gap.overlaps(box) and box.width < gap.width for box, _ in obstacles)
 
 
 def _is_stretched_space(row: Line, index: int, gaps: dict[int, Box], rows: BoxIndex[Line]) -> bool:
@@ -119,7 +120,10 @@ def _is_stretched_space(row: Line, index: int, gaps: dict[int, Box], rows: BoxIn
     reach = gap.expand(0, row.box.height / 2 + NEIGHBOR_DISTANCE * row.size)
     neighbors = [other for other in rows.find_overlapping(reach) if other is not row]
     bridges = [other for other in neighbors if _bridges_gap(other, gap)]
-    if is_narrow and bridges and not any(_shares_gap(other, gap) for other in neighbors):
+    is_run_in = is_narrow and (bridges or before.text.endswith(":"))
+    if is_run_in and not any(_shares_gap(other, gap) for other in neighbors):
+        return True
+    if _is_evenly_justified(row, [*gaps.values()], neighbors):
         return True
     follows_punctuation = not before.text[-1:].isalnum()
     variation = MAX_SENTENCE_SPACE_VARIATION if follows_punctuation else MAX_SPACE_VARIATION
@@ -130,6 +134,18 @@ def _is_stretched_space(row: Line, index: int, gaps: dict[int, Box], rows: BoxIn
         return True
     is_lowercase_phrase = before.text[-1:].isalpha() and after.text[:1].islower()
     return is_lowercase_phrase and not any(_shares_gap(other, gap) for other in neighbors)
+
+
+def _is_evenly_justified(row: Line, gaps: Sequence[Box], neighbors: Sequence[Line]) -> bool:
+    """Justification makes all spaces equal, and does not line them up from row to row."""
+    widths, tolerance = [gap.width for gap in gaps], EVEN_SPACE_TOLERANCE * row.size
+    if len(gaps) == 1 or max(widths) - min(widths) > tolerance or not row.has_prose:
+        return False
+    return any(
+        abs(other.box.right - row.box.right) <= EDGE_TOLERANCE * row.size
+        and all(abs(gap.right - gaps[0].right) > tolerance for gap in _find_gaps(other).values())
+        for other in neighbors
+    )
 
 
 def _find_wide_gaps(row: Line, gap: Box) -> list[Box]:

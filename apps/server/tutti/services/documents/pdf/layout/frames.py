@@ -8,11 +8,11 @@ from tutti.services.documents.pdf.layout.alignment import (
     get_start_alignment,
     infer_alignment,
     is_justified,
+    is_running_text,
 )
 from tutti.services.documents.pdf.layout.columns import (
-    is_running_text,
     measure_column,
-    unify_column_edges,
+    unify_columns,
 )
 from tutti.services.documents.pdf.layout.line_breaks import MIN_PROSE_WIDTH
 from tutti.services.documents.pdf.layout.model import Alignment, Frame, Paragraph
@@ -23,6 +23,7 @@ OBSTACLE_CLEARANCE = 0.3
 TEXT_CLEARANCE = 0.8
 MAX_CELL_PADDING = 2.0
 COLUMN_EDGE_TOLERANCE = 0.5
+MIN_TABLE_RULE_RATIO = 2.0
 MAX_MULTILINE_GROWTH = 0.4
 # A label next to the page margin may use this share of it, unless a rule marks the margin.
 USABLE_MARGIN_SHARE = 0.4
@@ -47,7 +48,7 @@ def build_frames(paragraphs: Sequence[Paragraph], page: Surroundings) -> list[Fr
             room = _limit_growth(paragraph, neighbors[paragraph], room, column)
         box = _grow_box(paragraph.box, room, alignment)
         frames.append(Frame(paragraph, alignment, justified, is_cell, box, column.clip_to(box)))
-    unify_column_edges(frames)
+    unify_columns(frames, page)
     return frames
 
 
@@ -57,7 +58,7 @@ def _measure_room(
     """Return the free extent around `paragraph`, and whether rules enclose it on both sides."""
     box, size = paragraph.box, paragraph.size
     on_left, on_right = page.find_beside(box)
-    limits = _get_page_limits(paragraph, page)
+    limits = _get_outer_limits(paragraph, page)
     left_room, right_room = box.left - limits.left, limits.right - box.right
     if on_left:
         is_contested = alignments.get(on_left) in (Alignment.LEFT, Alignment.CENTER)
@@ -77,20 +78,22 @@ def _get_clearance(neighbor: HasBox) -> float:
     return OBSTACLE_CLEARANCE if isinstance(neighbor, Obstacle) else TEXT_CLEARANCE
 
 
-def _get_page_limits(paragraph: Paragraph, page: Surroundings) -> Box:
-    area, box = page.text_area, paragraph.box
-    is_label = box.width < MIN_PROSE_WIDTH * paragraph.size and box.width < area.width / 2
-    if not is_label or min(box.left - area.left, area.right - box.right) > box.width / 2:
+def _get_outer_limits(paragraph: Paragraph, page: Surroundings) -> Box:
+    """Return the extent of the table that `paragraph` is in, or else of the page's text."""
+    area, box, size = page.text_area, paragraph.box, paragraph.size
+    nearby_obstacles = page.obstacles.find_overlapping(box.expand(0, MAX_CELL_PADDING * size))
+    for rule, _ in nearby_obstacles:
+        spans_text = rule.left <= box.left and box.right <= rule.right
+        if spans_text and rule.width >= MIN_TABLE_RULE_RATIO * box.width:
+            return area._replace(left=max(area.left, rule.left), right=min(area.right, rule.right))
+    is_label = box.width < min(MIN_PROSE_WIDTH * size, area.width / 2)
+    is_at_margin = min(box.left - area.left, area.right - box.right) <= box.width / 2
+    if nearby_obstacles or not (is_label and is_at_margin):
         return area
-    if page.obstacles.find_overlapping(box.expand(0, MAX_CELL_PADDING * paragraph.size)):
-        return area
+    usable_margin = USABLE_MARGIN_SHARE * (area.left - page.page_box.left)
     if box.center_x < area.center_x:
-        return area._replace(
-            left=area.left - USABLE_MARGIN_SHARE * (area.left - page.page_box.left)
-        )
-    return area._replace(
-        right=area.right + USABLE_MARGIN_SHARE * (page.page_box.right - area.right)
-    )
+        return area._replace(left=area.left - usable_margin)
+    return area._replace(right=area.right + usable_margin)
 
 
 def _find_cell_interior(

@@ -6,9 +6,11 @@ from itertools import pairwise
 import regex
 
 from tutti.services.documents.pdf.characters import HYPHENS, SENTENCE_END, UNSPACED
+from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.geometry import Box, enclose_boxes
 from tutti.services.documents.pdf.layout.markers import starts_like_list_item
 from tutti.services.documents.pdf.layout.model import Alignment, Line
+from tutti.services.documents.pdf.layout.obstacles import Obstacle
 from tutti.services.documents.pdf.layout.surroundings import Surroundings
 from tutti.services.documents.pdf.layout.vocabulary import is_prose
 
@@ -22,6 +24,7 @@ WRAP_MARGIN = 1.2
 MAX_GUTTER_WIDTH = 4.0
 MIN_LONG_LINE_SHARE = 0.6
 ROW_TOLERANCE = 0.15
+MAX_ENTRY_WORD_COUNT = 2
 
 _LOWERCASE_START = regex.compile(r"[\p{Ps}\p{Pi}]?\p{Ll}")
 _OPEN_ENDING = regex.compile(r"\p{Ll}{1,3}|[&/]")
@@ -30,9 +33,13 @@ _LABEL = regex.compile(r"\p{Lu}[^:：]{0,24}[:：]")
 
 def is_wrapped(line: Line, following: Line, block: Sequence[Line], page: Surroundings) -> bool:
     """`block` holds both lines and the evenly spaced lines around them."""
-    continues_sentence = continues_in_lowercase(line, following)
+    continues_sentence = continues_in_lowercase(line, following) and not _is_entry(
+        line, following, page
+    )
     column = enclose_boxes(other.text_box for other in block)
-    if _had_room(line, following, column, WRAP_MARGIN):
+    if _had_room(line, following, column, WRAP_MARGIN) and not _ends_at_figure(
+        line, following, page
+    ):
         return continues_sentence and _is_long(line, column)
     if starts_like_list_item(following) and _ends_list_item(line):
         return False
@@ -46,6 +53,12 @@ def is_wrapped(line: Line, following: Line, block: Sequence[Line], page: Surroun
         return False
     if _is_justified(line, block):
         return True
+    return not _is_entry(line, following, page) and _is_full(line, following, block, page)
+
+
+def _is_full(line: Line, following: Line, block: Sequence[Line], page: Surroundings) -> bool:
+    """The widest line of any block looks full, so this asks for more evidence of a margin."""
+    column = enclose_boxes(other.text_box for other in block)
     room = _get_room(line, page)
     if is_prose_width(line, page.page_box):
         return _is_running_text(block, column) or not _had_room(
@@ -71,13 +84,12 @@ def is_prose_width(line: Line, page_box: Box) -> bool:
     return line.box.width >= min(MIN_PROSE_WIDTH * line.size, MIN_PROSE_PAGE_SHARE * page_box.width)
 
 
-def find_shared_alignment(first: Box, second: Box, size: float) -> Alignment | None:
+def find_shared_alignment(first: Box, second: Box, tolerance: float) -> Alignment | None:
     offsets = {
         Alignment.LEFT: first.left - second.left,
         Alignment.CENTER: first.center_x - second.center_x,
         Alignment.RIGHT: first.right - second.right,
     }
-    tolerance = EDGE_TOLERANCE * size
     return next((side for side, offset in offsets.items() if abs(offset) <= tolerance), None)
 
 
@@ -85,7 +97,7 @@ def _had_room(line: Line, following: Line, bounds: Box, margin: float) -> bool:
     """Return whether the first word of `following` would have fitted on `line` within `bounds`."""
     box = line.text_box
     left_room, right_room = box.left - bounds.left, bounds.right - box.right
-    alignment = find_shared_alignment(box, following.text_box, line.size)
+    alignment = find_shared_alignment(box, following.text_box, EDGE_TOLERANCE * line.size)
     is_flush_right = alignment is Alignment.RIGHT and box.width < MIN_PROSE_WIDTH * line.size
     if alignment is Alignment.CENTER:
         room = 2 * min(left_room, right_room)
@@ -114,6 +126,25 @@ def _get_room(line: Line, page: Surroundings) -> Box:
     left = on_left.box.right if on_left else page.text_area.left
     right = on_right.box.left if on_right else page.text_area.right
     return line.box._replace(left=left, right=right)
+
+
+def _ends_at_figure(line: Line, following: Line, page: Surroundings) -> bool:
+    neighbor = page.find_beside(line.box)[0 if line.is_right_to_left else 1]
+    if not isinstance(neighbor, Obstacle):
+        return False
+    return not _had_room(line, following, _get_room(line, page), WRAP_MARGIN)
+
+
+def _is_entry(line: Line, following: Line, page: Surroundings) -> bool:
+    """Return whether `line` is code or a short list entry, whose next line may be in lowercase."""
+    if line.style.family is not FontFamily.MONO:
+        alignment = find_shared_alignment(
+            line.text_box, following.text_box, EDGE_TOLERANCE * line.size
+        )
+        is_long = len(line.words) > MAX_ENTRY_WORD_COUNT or is_prose_width(line, page.page_box)
+        if is_long or alignment is Alignment.CENTER:
+            return False
+    return _had_room(line, following, _get_room(line, page), MAX_GUTTER_WIDTH)
 
 
 def _ends_list_item(line: Line) -> bool:

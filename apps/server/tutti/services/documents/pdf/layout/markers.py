@@ -19,7 +19,7 @@ DRAWN_BULLET_SIZES = (0.15, 0.5)
 MAX_DRAWN_BULLET_GAP = 1.5
 MARKER_BAND_HEIGHT = 0.3
 
-_BULLET = regex.compile(r"[•‣⁃∙\u25a0-\u25ff\u2605-\u27bf\p{Co}]")
+_BULLET = regex.compile(r"[•‣⁃∙＊※・\u25a0-\u25ff\u2605-\u27bf\p{Co}]")
 _AMBIGUOUS_BULLET = regex.compile(r"[-–—*∗·◦o§\ufffd]")
 _ENUMERATOR = regex.compile(
     r"[(（\[]?(?:\d{1,3}(?:\.\d{1,2})*|\p{L}|[ivx]{2,5}|[IVX]{2,5})[.)）\]、．]"
@@ -114,8 +114,18 @@ def _find_drawn_bullet(line: Line, graphics: BoxIndex[Graphic]) -> Word | None:
     )
 
 
+def _detach_bullet(line: Line) -> Line:
+    """Chinese and Japanese put no space after a bullet."""
+    word, *others = line.words
+    if len(word.glyphs) == 1 or not _BULLET.fullmatch(word.glyphs[0].text) or word.is_verbatim:
+        return line
+    parts = [word.select_glyphs(word.glyphs[:1]), word.select_glyphs(word.glyphs[1:])]
+    return replace(line, words=[*parts, *others])
+
+
 def _split_off_marker(line: Line) -> Line:
     """A bullet is always a marker. A number or dash is one when a tab follows it."""
+    line = _detach_bullet(line)
     if not starts_like_list_item(line):
         return line
     first, *others = reversed(line.words) if line.is_right_to_left else line.words

@@ -11,7 +11,7 @@ from operator import attrgetter
 from tutti.services.documents.pdf.characters import RIGHT_TO_LEFT
 from tutti.services.documents.pdf.extraction.words import ASCENT, DESCENT, Style, Word
 from tutti.services.documents.pdf.geometry import Box, enclose_boxes
-from tutti.services.documents.pdf.layout.vocabulary import is_prose
+from tutti.services.documents.pdf.layout.vocabulary import is_prose, is_scanned_formula
 
 DEFAULT_LINE_PITCH = 1.2
 MIN_RIGHT_TO_LEFT_SHARE = 0.3
@@ -32,7 +32,7 @@ class Line:
     def __post_init__(self) -> None:
         prose_words = [word for word in self.words if is_prose(word)]
         self._main_words = prose_words or self.words
-        self.has_prose = bool(prose_words)
+        self.has_prose = bool(prose_words) and not is_scanned_formula(self.words)
         self.style = get_dominant_style(self._main_words)
         self.size = self.style.size
         baselines = [word.baseline for word in self._main_words if word.style == self.style]
@@ -127,6 +127,7 @@ class Frame:
 
     `box` is the paragraph's box widened into free space. `column` is the extent that the paragraph
     shares with its neighbours, whose far edge the text moves to when its direction changes.
+    A list item then keeps `list_indent` from that edge, and an anchored frame does not move.
     """
 
     paragraph: Paragraph
@@ -135,6 +136,8 @@ class Frame:
     is_in_cell: bool
     box: Box
     column: Box
+    list_indent: float = 0
+    is_anchored: bool = False
 
 
 @dataclass(eq=False)

@@ -1,7 +1,6 @@
 """Reduces graphics and form fields to the edges that text must not cross. Lengths are in points."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import replace
 from typing import NamedTuple
 
 from tutti.services.documents.pdf.extraction.content import (
@@ -16,14 +15,21 @@ MAX_RULE_THICKNESS = 3.0
 MAX_SOLID_SIZE = 8.0
 MAX_UNSEEN_COLOR_DISTANCE = 2
 CONTAINMENT_TOLERANCE = 0.3
+# Comparing fills is quadratic in the worst case, and a page with more of them is a drawing.
+MAX_COMPARED_GRAPHIC_COUNT = 10_000
 
 
 class Obstacle(NamedTuple):
+    """`box` is an edge of the graphic at `graphic_box`, or all of a thin or small one."""
+
     box: Box
+    graphic_box: Box
 
 
 def select_visible_graphics(graphics: Sequence[Graphic]) -> list[Graphic]:
     """Drop fills in their background's colour, such as the shading that Word adds to each line."""
+    if len(graphics) > MAX_COMPARED_GRAPHIC_COUNT:
+        return list(graphics)
     backgrounds: BoxIndex[Graphic] = BoxIndex()
     visible_graphics = []
     for graphic in graphics:
@@ -37,11 +43,17 @@ def select_visible_graphics(graphics: Sequence[Graphic]) -> list[Graphic]:
 
 def rotate_graphics(graphics: Iterable[Graphic], angle: int) -> list[Graphic]:
     matrix = get_reading_matrix(angle)
-    return [replace(graphic, box=graphic.box.transform(matrix)) for graphic in graphics]
+    return [
+        Graphic(item.kind, item.box.transform(matrix), item.paint_order, item.paint, item.path)
+        for item in graphics
+    ]
 
 
-def build_obstacles(graphics: Iterable[Graphic]) -> BoxIndex[Obstacle]:
-    return BoxIndex(dict.fromkeys(edge for graphic in graphics for edge in _get_edges(graphic.box)))
+def build_obstacles(graphics: Iterable[Graphic], page_box: Box) -> BoxIndex[Obstacle]:
+    """An edge on the page's own edge belongs to a background, and is left out."""
+    interior = page_box.expand(-MAX_RULE_THICKNESS, -MAX_RULE_THICKNESS)
+    edges = dict.fromkeys(edge for graphic in graphics for edge in _get_edges(graphic.box))
+    return BoxIndex(edge for edge in edges if edge.box.overlaps(interior))
 
 
 def remove_obstacles(obstacles: BoxIndex[Obstacle], graphics: Iterable[Graphic]) -> None:
@@ -53,11 +65,11 @@ def remove_obstacles(obstacles: BoxIndex[Obstacle], graphics: Iterable[Graphic])
 def _get_edges(box: Box) -> list[Obstacle]:
     """Text may lie inside a large graphic, so only its outline is an obstacle."""
     if _is_solid(box):
-        return [Obstacle(box)]
+        return [Obstacle(box, box)]
     left, top, right, bottom = box
     return [
-        *(Obstacle(Box(left, y, right, y)) for y in (top, bottom)),
-        *(Obstacle(Box(x, top, x, bottom)) for x in (left, right)),
+        *(Obstacle(Box(left, y, right, y), box) for y in (top, bottom)),
+        *(Obstacle(Box(x, top, x, bottom), box) for x in (left, right)),
     ]
 
 

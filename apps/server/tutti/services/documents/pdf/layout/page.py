@@ -24,6 +24,7 @@ from tutti.services.documents.pdf.layout.paragraphs import build_paragraphs
 from tutti.services.documents.pdf.layout.rows import build_rows
 from tutti.services.documents.pdf.layout.stacks import build_stacks
 from tutti.services.documents.pdf.layout.surroundings import Surroundings
+from tutti.services.documents.pdf.layout.vocabulary import is_prose
 from tutti.services.documents.pdf.objects import get_annotation_boxes
 
 
@@ -38,14 +39,18 @@ def lay_out_page(words: Sequence[Word], content: PageContent) -> list[Stack]:
     page_graphics += [Graphic(GraphicKind.FORM_FIELD, box) for box in field_boxes]
     stacks = []
     for angle, angle_words in words_by_angle.items():
+        # Text along a curve has an angle for each letter, and no words to translate.
+        if angle % 90 and not any(map(is_prose, angle_words)):
+            continue
         matrix = get_reading_matrix(angle)
         graphics = rotate_graphics(page_graphics, angle)
-        obstacles = build_obstacles(graphics)
+        page_box = content.box.transform(matrix)
+        obstacles = build_obstacles(graphics, page_box)
         links = BoxIndex(
             LinkArea(box.transform(matrix), index) for index, box in link_boxes.items()
         )
         lines = _build_lines(angle_words, BoxIndex(graphics), links, obstacles)
-        stacks += _arrange_lines(lines, content.box.transform(matrix), obstacles)
+        stacks += _arrange_lines(lines, page_box, obstacles)
     return stacks
 
 

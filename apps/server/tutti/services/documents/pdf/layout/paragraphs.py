@@ -2,9 +2,11 @@
 
 from collections.abc import Mapping, Sequence
 
+from tutti.services.documents.pdf.characters import SENTENCE_END
 from tutti.services.documents.pdf.geometry import Box, BoxIndex, enclose_boxes
 from tutti.services.documents.pdf.layout.formulas import is_display_formula
 from tutti.services.documents.pdf.layout.line_breaks import (
+    EDGE_TOLERANCE,
     continues_in_lowercase,
     find_shared_alignment,
     is_prose_width,
@@ -17,6 +19,7 @@ MIN_LINE_PITCH = 0.75
 MAX_LINE_PITCH = 1.75
 MAX_PROSE_LINE_PITCH = 2.6
 MAX_PITCH_VARIATION = 0.22
+MAX_FORMULA_PITCH_EXCESS = 0.5
 MAX_SIZE_RATIO = 1.08
 MAX_INDENT = 5.0
 BLOCK_CONTEXT_LINE_COUNT = 3
@@ -110,12 +113,20 @@ def _get_pitch(column: Sequence[Line], index: int) -> float:
 
 
 def _has_even_pitch(column: Sequence[Line], index: int, page: Surroundings) -> bool:
-    above, pitch = column[index - 1], _get_pitch(column, index)
-    neighbor_pitch = min(_get_pitch(column, index - 1), _get_pitch(column, index + 1))
-    is_wide = is_prose_width(above, page.page_box)
-    if pitch > neighbor_pitch + MAX_PITCH_VARIATION:
-        return pitch <= MAX_LINE_PITCH and is_wide and continues_in_lowercase(above, column[index])
-    return pitch <= MAX_LINE_PITCH or is_wide
+    """Running text may be double-spaced, and a formula may push two of its lines apart."""
+    above, line, pitch = column[index - 1], column[index], _get_pitch(column, index)
+    excess = pitch - min(_get_pitch(column, index - 1), _get_pitch(column, index + 1))
+    if excess <= MAX_PITCH_VARIATION and pitch <= MAX_LINE_PITCH:
+        return True
+    if not is_prose_width(above, page.page_box):
+        return False
+    if excess <= MAX_PITCH_VARIATION:
+        return not (line.style.is_bold and line.first_word.text[:1].isupper())
+    has_formula = any(word.is_verbatim for word in (*above.words, *line.words))
+    is_mid_sentence = continues_in_lowercase(above, line) or (
+        has_formula and not SENTENCE_END.search(above.ending)
+    )
+    return is_mid_sentence and excess <= MAX_FORMULA_PITCH_EXCESS
 
 
 def _get_block(column: Sequence[Line], index: int) -> Sequence[Line]:
@@ -131,17 +142,19 @@ def _get_block(column: Sequence[Line], index: int) -> Sequence[Line]:
 def _is_aligned(lines: Sequence[Line], line: Line) -> bool:
     """Only the first line of a paragraph may be indented or outdented."""
     above, box = lines[-1].text_box, line.text_box
-    alignment = find_shared_alignment(above, box, line.size)
+    alignment = find_shared_alignment(above, box, EDGE_TOLERANCE * line.size)
     if lines[-1].is_right_to_left:
         start, indent = Alignment.RIGHT, abs(above.right - box.right) / line.size
     else:
         start, indent = Alignment.LEFT, abs(above.left - box.left) / line.size
     if len(lines) == 1:
-        return alignment is not None or indent <= MAX_INDENT
+        return (
+            alignment is not None or indent <= MAX_INDENT or continues_in_lowercase(lines[0], line)
+        )
     if alignment is start or indent <= 2 * INK_MARGIN:
         return True
     return alignment is not None and alignment is find_shared_alignment(
-        lines[-2].text_box, above, line.size
+        lines[-2].text_box, above, EDGE_TOLERANCE * line.size
     )
 
 

@@ -5,12 +5,12 @@ from dataclasses import replace
 from itertools import pairwise
 from statistics import median
 
-from tutti.services.documents.pdf.extraction.words import MIN_SPACE_WIDTH, Word, join_words
+from tutti.services.documents.pdf.extraction.words import ASCENT, MIN_SPACE_WIDTH, Word, join_words
 from tutti.services.documents.pdf.geometry import BoxIndex
 from tutti.services.documents.pdf.layout.model import Line
 from tutti.services.documents.pdf.layout.vocabulary import is_function_name, is_prose, is_symbolic
 
-MAX_WORD_GAP = 3.0
+MAX_WORD_GAP = 5.0
 MAX_SCRIPT_OFFSET = 0.55
 MAX_SIZE_RATIO = 2.2
 MAX_FORMULA_PART_DISTANCE = 0.6
@@ -19,6 +19,7 @@ MAX_FRAGMENT_GAP = 0.6
 MAX_FRAGMENT_OFFSET = 0.45
 MAX_SHADOW_OFFSET = 0.15
 MIN_DROP_CAP_RATIO = 1.8
+MIN_DROP_CAP_SIZE_POINTS = 20
 MIN_TRACKED_LETTER_COUNT = 4
 MIN_TRACKED_LETTER_SHARE = 0.7
 MAX_TRACKING = 0.6
@@ -27,7 +28,7 @@ MAX_TRACKING = 0.6
 def build_rows(words: Sequence[Word]) -> list[Line]:
     """`words` share one angle and are in painting order."""
     chains: list[_Chain] = []
-    for word in _shrink_drop_caps(words):
+    for word in (_shrink_drop_cap(word, words) for word in words):
         if chains and chains[-1].accepts_word(word):
             chains[-1].add_word(word)
         else:
@@ -90,7 +91,7 @@ def _merge_fragments(fragments: Sequence[Line]) -> list[list[Word]]:
     """Unite touching fragments of a row that was not painted in one pass."""
     index = BoxIndex(fragments)
     visited: set[Line] = set()
-    rows = []
+    rows = {}
     for first in fragments:
         if first in visited:
             continue
@@ -101,8 +102,9 @@ def _merge_fragments(fragments: Sequence[Line]) -> list[list[Word]]:
                 if other not in visited and _share_row(member, other):
                     visited.add(other)
                     members.append(other)
-        rows.append([word for member in members for word in member.words])
-    return rows
+        longest = max(members, key=lambda member: member.box.width)
+        rows[longest] = [word for member in members for word in member.words]
+    return [rows[fragment] for fragment in fragments if fragment in rows]
 
 
 def _share_row(first: Line, second: Line) -> bool:
@@ -115,20 +117,21 @@ def _share_row(first: Line, second: Line) -> bool:
     )
 
 
-def _shrink_drop_caps(words: Sequence[Word]) -> list[Word]:
-    """Give a drop cap the style and baseline of the word that it begins."""
-    result = list(words)
-    for index, (cap, word) in enumerate(pairwise(words)):
-        size = word.style.size
-        if (
-            cap.style.size >= MIN_DROP_CAP_RATIO * size
-            and len(cap.text) == 1
-            and cap.text.isupper()
-            and abs(word.left - cap.right) <= size
-            and size <= cap.baseline - word.baseline <= cap.style.size
-        ):
-            result[index] = replace(cap, style=word.style, baseline=word.baseline, right=word.left)
-    return result
+def _shrink_drop_cap(cap: Word, words: Sequence[Word]) -> Word:
+    """If `cap` is a drop cap, give it the style and baseline of the word that it begins."""
+    if cap.style.size < MIN_DROP_CAP_SIZE_POINTS or len(cap.text) != 1 or not cap.text.isupper():
+        return cap
+    beside = [
+        word
+        for word in words
+        if cap.style.size >= MIN_DROP_CAP_RATIO * word.style.size
+        and abs(word.left - cap.right) <= word.style.size
+        and word.style.size / 2 <= cap.baseline - word.baseline <= ASCENT * cap.style.size
+    ]
+    if not beside:
+        return cap
+    first = min(beside, key=lambda word: word.baseline)
+    return replace(cap, style=first.style, baseline=first.baseline, right=first.left)
 
 
 def _drop_shadows(words: Sequence[Word]) -> list[Word]:

@@ -15,9 +15,9 @@ OBSTACLE_CLEARANCE = 0.15
 MAX_CELL_PADDING = 6.0
 CENTERING_TOLERANCE = 0.5
 MIN_GROWTH = 1.4
-MAX_GROWTH_SHARE = 0.35
+MAX_GROWTH_SHARE = 0.6
 # The share of the gap to the next text, graphic or page edge that a stack may take.
-TEXT_GAP_SHARE = 0.45
+TEXT_GAP_SHARE = 0.55
 OBSTACLE_GAP_SHARE = 0.8
 PAGE_MARGIN_SHARE = 0.3
 

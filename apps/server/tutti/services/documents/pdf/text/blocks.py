@@ -36,8 +36,8 @@ def build_page_text(stacks: Sequence[Stack], content: PageContent) -> PageText:
         )
         for stack in stacks
     ]
-    lines = [line for stack in stacks for frame in stack.frames for line in frame.paragraph.lines]
-    return PageText(content.page_index, content.box, block_stacks, draw_scan_covers(lines))
+    covers = (draw_scan_covers(frame.paragraph) for stack in stacks for frame in stack.frames)
+    return PageText(content.page_index, content.box, block_stacks, b"".join(covers))
 
 
 class _BlockBuilder:
@@ -66,11 +66,13 @@ class _BlockBuilder:
             line_pitch=paragraph.line_pitch,
             first_line_indent=first_line_indent,
             hanging_indent=_measure_indents(last_line, paragraph)[1],
+            list_indent=frame.list_indent,
             last_line_width=last_line.box.width,
             alignment=frame.alignment,
             is_justified=frame.is_justified,
             is_right_to_left=paragraph.is_right_to_left,
             is_in_cell=frame.is_in_cell,
+            is_anchored=frame.is_anchored,
         )
 
     def _build_line(self, line: Line, paragraph: Paragraph) -> list[Piece]:

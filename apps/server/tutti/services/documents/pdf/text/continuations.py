@@ -6,6 +6,7 @@ Thresholds are in ems.
 from collections.abc import Sequence
 
 from tutti.services.documents.pdf.characters import HYPHENS, SENTENCE_END
+from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.layout.paragraphs import MAX_LINE_PITCH, MAX_SIZE_RATIO
 from tutti.services.documents.pdf.text.model import Block, get_plain_text
 
@@ -68,7 +69,9 @@ def _has_same_size(block: Block, other: Block) -> bool:
 
 def _is_next_line(block: Block, other: Block) -> bool:
     gap = (other.source_box.top - block.source_box.bottom) / block.style.size
-    is_wrapped = len(block.lines) > 1 or len(other.lines) > 1
+    is_wide = block.source_box.width >= 2 * MIN_COLUMN_WIDTH * block.style.size
+    is_code = block.style.family is FontFamily.MONO
+    is_wrapped = len(block.lines) > 1 or len(other.lines) > 1 or (is_wide and not is_code)
     is_adjacent = _is_below(other, block) and gap <= MAX_LINE_PITCH - 1
     return is_wrapped and is_adjacent and _has_same_size(block, other) and not block.is_in_cell
 

@@ -57,11 +57,13 @@ class Block:
     line_pitch: float
     first_line_indent: float
     hanging_indent: float
+    list_indent: float
     last_line_width: float
     alignment: Alignment
     is_justified: bool
     is_right_to_left: bool
     is_in_cell: bool
+    is_anchored: bool
 
 
 @dataclass(frozen=True)

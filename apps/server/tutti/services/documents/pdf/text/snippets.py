@@ -1,7 +1,5 @@
 """Writes the content that redraws a verbatim word or covers a scanned one."""
 
-from collections.abc import Sequence
-
 import pikepdf
 
 from tutti.services.documents.pdf.extraction.content import Glyph, GraphicsState, PaintedPath, Rgb
@@ -13,7 +11,7 @@ from tutti.services.documents.pdf.geometry import (
     format_numbers,
     get_reading_matrix,
 )
-from tutti.services.documents.pdf.layout.model import Line
+from tutti.services.documents.pdf.layout.model import Paragraph
 from tutti.services.documents.pdf.text.model import Link, Snippet
 
 # OCR boxes are approximate, so a cover extends past its line by these margins, in ems.
@@ -28,13 +26,15 @@ def build_snippet(word: Word, link: Link | None) -> Snippet:
     return Snippet(b"\n".join(drawings), fonts, word.box, word.ink_box.height, word.style, link)
 
 
-def draw_scan_covers(lines: Sequence[Line]) -> bytes:
+def draw_scan_covers(paragraph: Paragraph) -> bytes:
+    """Cover each line across the paragraph's width, since OCR skips what it cannot read."""
     covers = []
-    for line in lines:
+    for line in paragraph.lines:
         if colors := sorted(word.scan_background for word in line.words if word.scan_background):
-            box = enclose_boxes([line.box, *(word.box for word in line.words)])
+            box = enclose_boxes(word.box for word in line.words)
+            box = box._replace(left=paragraph.box.left, right=paragraph.box.right)
             box = box.expand(COVER_MARGIN_X * line.size, COVER_MARGIN_Y * line.size)
-            matrix = format_numbers(get_reading_matrix(line.words[0].angle))
+            matrix = format_numbers(get_reading_matrix(paragraph.angle))
             rectangle = format_numbers((box.left, box.top, box.width, box.height))
             color = _format_color(colors[len(colors) // 2])
             covers.append(f"q {matrix} cm {color} rg {rectangle} re f Q\n")

@@ -68,7 +68,7 @@ def position_paragraphs(stack: TargetStack) -> None:
         if is_first or gap > MAX_ATTACHED_GAP * paragraph.font_size:
             paragraph.top = max(paragraph.top, _get_source_top(paragraph, stack))
         limit = paragraph.top + paragraph.get_height(paragraph.line_pitch)
-    limit = stack.source.box.bottom
+    limit = stack.source.box.bottom - min(0, _get_spare_height(stack))
     for paragraph, gap in reversed(placements):
         paragraph.top = min(paragraph.top, limit - paragraph.get_height(paragraph.line_pitch))
         limit = paragraph.top - gap

@@ -41,15 +41,16 @@ class TargetParagraph:
         is_mirrored = is_flush and block.is_right_to_left != self.is_right_to_left
         is_label = len(block.lines) == 1 and not block.marker
         self.alignment = Alignment.get_start(self.is_right_to_left) if is_flush else block.alignment
-        self.first_line_indent = block.first_line_indent if is_flush else 0
-        self.hanging_indent = block.hanging_indent if is_flush else 0
+        list_indent = block.list_indent if is_mirrored else 0
+        self.first_line_indent = list_indent + block.first_line_indent if is_flush else 0
+        self.hanging_indent = list_indent + block.hanging_indent if is_flush else 0
         self.min_width = (block.column if is_mirrored else block.box).width
         self.max_width = block.box.width if is_label else self.min_width
         snippet_heights = [piece.ink_height for piece in self.pieces if isinstance(piece, Snippet)]
         self._min_line_pitch = max(
             self.typeface.min_line_pitch,
             min(block.line_pitch, TIGHT_LINE_PITCH),
-            max(snippet_heights, default=0) / block.style.size,
+            (max(snippet_heights, default=0) / block.style.size + TIGHT_LINE_PITCH) / 2,
         )
         self.shrink_step = self.required_step = 0
         self.size_scale = self.width_scale = 1.0

@@ -14,11 +14,11 @@
   set page(width: settings.page_size * 1pt, height: settings.page_size * 1pt, margin: 0pt)
   set text(
     lang: settings.language,
-    dir: if settings.direction == "rtl" { rtl } else { ltr },
     top-edge: settings.ascent * 1em,
     bottom-edge: -settings.descent * 1em,
     overhang: false,
   )
+  set highlight(top-edge: 0.9em, bottom-edge: -0.25em)
   // Optimized breaking shapes every candidate line, which takes seconds a page in Indic scripts.
   set par(linebreaks: "simple")
   body
@@ -53,7 +53,8 @@
       box(width: 1fr, align(end, repeat(justify: false, dot)))
     }
   }
-  set text(..text-arguments.at(paragraph.style), size: paragraph.size * 1pt)
+  let direction = if paragraph.is_right_to_left { rtl } else { ltr }
+  set text(..text-arguments.at(paragraph.style), size: paragraph.size * 1pt, dir: direction)
   set align(alignments.at(paragraph.alignment))
   block(width: if paragraph.width == none { auto } else { paragraph.width * 1pt }, par(
     justify: paragraph.is_justified,

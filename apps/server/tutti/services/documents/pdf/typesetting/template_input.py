@@ -3,8 +3,6 @@
 import json
 from collections.abc import Sequence
 
-import regex
-
 from tutti.core.languages import Language
 from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.extraction.words import ASCENT, DESCENT, Style
@@ -20,9 +18,6 @@ PAGE_SIZE = 14_400
 # Keeps rounding from wrapping a line that just fits.
 WIDTH_TOLERANCE_POINTS = 0.05
 TRACKING_URL_PREFIX = "piece:"
-
-# Right-to-left text would reverse the groups of a telephone number, a date or "1 000 000".
-_DIGIT_GROUPS = regex.compile(r"(?<![\w+])(?:\+?[0-9]+|\([0-9]+\))(?:[ \-][0-9]+| \([0-9]+\))+")
 
 
 class TemplateInput:
@@ -40,7 +35,6 @@ class TemplateInput:
             "styles": [style._asdict() for style in self._style_indexes],
             "fonts": {family: self._typeface.get_font_names(family) for family in FontFamily},
             "language": self._target.code.partition("-")[0],
-            "direction": self._target.direction,
             "ascent": ASCENT,
             "descent": DESCENT,
             "page_size": PAGE_SIZE,
@@ -57,12 +51,13 @@ class TemplateInput:
             "style": self._get_style_index(style),
             "size": paragraph.font_size,
             "pieces": [
-                self._protect_numbers(piece.text)
+                piece.text
                 if isinstance(piece, Span) and _is_plain(piece, style)
                 else self._describe_piece(piece, paragraph)
                 for piece in pieces
             ],
             "alignment": paragraph.alignment,
+            "is_right_to_left": paragraph.is_right_to_left,
             "width": None,
             "is_justified": False,
             "leading": 0,
@@ -107,15 +102,10 @@ class TemplateInput:
         if isinstance(piece, Snippet):
             return description | {"width": piece.box.width * paragraph.size_scale}
         return description | {
-            "text": self._protect_numbers(piece.text),
+            "text": piece.text,
             "style": self._get_style_index(piece.style),
             "size": piece.style.size * paragraph.size_scale,
         }
-
-    def _protect_numbers(self, text: str) -> str:
-        if self._target.direction == "ltr":
-            return text
-        return _DIGIT_GROUPS.sub("\N{LEFT-TO-RIGHT MARK}\\g<0>", text)
 
     def _get_style_index(self, style: Style) -> int:
         return self._style_indexes.setdefault(style, len(self._style_indexes))

@@ -7,8 +7,15 @@ import regex
 
 from tutti.core.languages import Language
 from tutti.services.documents.pdf.characters import UNSPACED
-from tutti.services.documents.pdf.text.model import Block, PageText, Piece, Snippet, Span
+from tutti.services.documents.pdf.text.model import (
+    Block,
+    PageText,
+    Piece,
+    Snippet,
+    Span,
+)
 from tutti.services.documents.pdf.typesetting import compiler, fitting
+from tutti.services.documents.pdf.typesetting.direction import resolve_direction
 from tutti.services.documents.pdf.typesetting.paragraph import LINE_HEIGHT, TargetParagraph
 from tutti.services.documents.pdf.typesetting.template_input import TemplateInput
 from tutti.services.documents.pdf.typesetting.typefaces import select_typeface
@@ -53,16 +60,14 @@ class Typesetter:
         return self._draw_pages(stacks_by_page)
 
     def _create_stacks(self, page: PageText) -> list[fitting.TargetStack]:
-        def create_paragraph(block: Block) -> TargetParagraph:
-            is_right_to_left = self._target.direction == "rtl"
-            return TargetParagraph(
-                block, self._translations[block], self.typeface, is_right_to_left
-            )
-
         return [
-            fitting.TargetStack(stack, [create_paragraph(block) for block in stack.blocks])
+            fitting.TargetStack(stack, [self._create_paragraph(block) for block in stack.blocks])
             for stack in page.stacks
         ]
+
+    def _create_paragraph(self, block: Block) -> TargetParagraph:
+        pieces, is_right_to_left = resolve_direction(self._translations[block], block, self._target)
+        return TargetParagraph(block, pieces, self.typeface, is_right_to_left)
 
     def _measure_widths(self, paragraphs: Sequence[TargetParagraph]) -> None:
         widths = self._measure_lines([(paragraph.pieces, paragraph) for paragraph in paragraphs])
