@@ -44,6 +44,10 @@
       div:has(> div > h1[aria-level='1']) {
         margin-inline: 8px;
       }
+      /* Yoga's default. */
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

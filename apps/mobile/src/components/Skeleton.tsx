@@ -4,7 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { radius, useTheme } from '../theme';
 
 const PULSE_ANIMATION = {
-  animationName: { to: { opacity: 0.55 } },
+  animationName: { to: { opacity: 0.5 } },
   animationDuration: 700,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
@@ -22,7 +22,7 @@ export function Skeleton({ width = '100%', height = 16 }: SkeletonProps) {
   return (
     <Animated.View
       style={[
-        { width, height, borderRadius: radius.tile, backgroundColor: colors.fill },
+        { width, height, borderRadius: radius.tile, backgroundColor: colors.separator },
         !isMotionReduced && PULSE_ANIMATION,
       ]}
     />

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   createThemedStyles,
   iconSize,
@@ -13,7 +12,7 @@ import {
   useContainerColor,
   useTheme,
 } from '../theme';
-import { AppText } from './AppText';
+import { FieldGroup } from './FieldGroup';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -42,11 +41,9 @@ export function TextField({
   const { colors } = useTheme();
   const backgroundColor = useContainerColor();
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error);
 
   return (
-    <View style={styles.container}>
-      {!isLabelHidden && <AppText variant="secondary">{label}</AppText>}
+    <FieldGroup label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <View
         style={[
           styles.field,
@@ -72,19 +69,11 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <AppText role="alert" variant="secondary" color="danger">
-          {error}
-        </AppText>
-      ) : (
-        hint !== undefined && <AppText variant="secondary">{hint}</AppText>
-      )}
-    </View>
+    </FieldGroup>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { gap: 6 },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

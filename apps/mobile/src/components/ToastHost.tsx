@@ -73,7 +73,7 @@ function ToastContent() {
         { marginTop: insets.top + spacing.sm, backgroundColor },
       ]}
     >
-      <Icon size={18} color={colors.onOverlay} style={styles.icon} />
+      <Icon size={18} color={colors.onOverlay} />
       <AppText role="alert" variant="label" color="onOverlay" style={styles.message}>
         {message}
       </AppText>
@@ -110,6 +110,5 @@ const styles = StyleSheet.create({
     borderRadius: 22,
   },
   passive: { pointerEvents: 'none' },
-  icon: { flexShrink: 0 },
   message: { flexShrink: 1, paddingVertical: 13, fontWeight: '500' },
 });

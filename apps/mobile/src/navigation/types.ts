@@ -21,7 +21,7 @@ export type RootStackParamList = {
   Presets: undefined;
   PresetEditor: { presetId?: string } | undefined;
   Glossary: undefined;
-  GlossaryTerm: { termId?: string } | undefined;
+  GlossaryTerm: { termId?: string; initialTerm?: string } | undefined;
   Appearance: undefined;
   Privacy: undefined;
   Terms: undefined;

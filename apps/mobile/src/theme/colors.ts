@@ -89,14 +89,14 @@ export const darkTheme: Theme = {
   isDark: true,
   colors: darkColors,
   hues: {
-    blue: { text: darkColors.accent, tint: '#0A84FF2E' },
-    red: { text: darkColors.danger, tint: '#FF453A2E' },
+    blue: { text: '#61ADFF', tint: '#0A84FF2E' },
+    red: { text: '#FF827B', tint: '#FF453A2E' },
     green: { text: darkColors.success, tint: '#30D15829' },
     orange: { text: darkColors.warning, tint: '#FF9F0A2B' },
     purple: { text: '#D38BFF', tint: '#BF5AF233' },
     teal: { text: '#5AC8E0', tint: '#40C8E029' },
     pink: { text: '#FF7AA8', tint: '#FF377F30' },
     indigo: { text: '#A5A3FF', tint: '#5E5CE63D' },
-    grey: { text: darkColors.secondaryText, tint: '#7878802E' },
+    grey: { text: '#AEAEB2', tint: '#7878802E' },
   },
 };

@@ -11,7 +11,7 @@ const TEXT_COLORS: ColorName[] = [
   'success',
   'warning',
 ];
-const SURFACES: ColorName[] = ['page', 'card'];
+const SURFACES: ColorName[] = ['page', 'card', 'inset'];
 
 /** Returns red, green, blue and alpha from 0 to 1. */
 function parseColor(hex: string) {
@@ -51,7 +51,7 @@ describe.each([
   ['dark', darkTheme],
 ])('the %s theme', (_name, { colors, hues }) => {
   test.each([
-    ...createPairs(TEXT_COLORS, [...SURFACES, 'inset' as const]),
+    ...createPairs(TEXT_COLORS, SURFACES),
     ['onFill', 'accentFill'],
     ['onFill', 'dangerFill'],
     ['onOverlay', 'overlay'],
@@ -70,6 +70,14 @@ describe.each([
       expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     },
   );
+
+  test.each([
+    ['accent', 'blue'],
+    ['danger', 'red'],
+  ] as const)('a button’s %s label on its tint meets WCAG AA', (color, hue) => {
+    const contrast = computeContrast(colors[color], hues[hue].tint, colors.card);
+    expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
 
   test.each(['outline', 'star', 'accentFill'] as const)(
     '%s graphics on a card meet WCAG AA',

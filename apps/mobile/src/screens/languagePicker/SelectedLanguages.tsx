@@ -26,6 +26,7 @@ export function SelectedLanguages({ codes, maxCount, onRemove }: SelectedLanguag
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={() => scrollView.current?.scrollToEnd()}
+        style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
         {codes.length === 0 && (
@@ -54,6 +55,7 @@ export function SelectedLanguages({ codes, maxCount, onRemove }: SelectedLanguag
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  chips: { alignItems: 'center', gap: CHIP_GAP },
+  scrollView: { flex: 1, marginLeft: -spacing.lg },
+  chips: { alignItems: 'center', gap: CHIP_GAP, paddingLeft: spacing.lg },
   hint: { paddingLeft: spacing.lg },
 });

@@ -60,7 +60,9 @@ export function Welcome() {
 const styles = StyleSheet.create({
   introduction: {
     gap: 6,
-    paddingHorizontal: spacing.xl,
+    width: '100%',
+    maxWidth: 310,
+    alignSelf: 'center',
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
   },

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Globe from 'lucide-react-native/icons/globe';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -9,12 +8,12 @@ import { planLimits } from '../../../api/generated/catalog';
 import type { EngineMode } from '../../../api/types';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { Badge } from '../../../components/Badge';
-import { Chip } from '../../../components/Chip';
 import { useLimitHandler } from '../../../hooks/useLimitHandler';
 import { useComposerStore } from '../../../stores/composerStore';
 import { useUsageStore } from '../../../stores/usageStore';
 import { getEngineLabel } from '../../../utils/engines';
 import { isEngineModeAllowed } from '../../../utils/jobLimits';
+import { SelectorChip } from './SelectorChip';
 
 const ENGINE_DETAILS = {
   combined: { icon: Sparkles, subtitle: 'AI combines the best of each engine' },
@@ -55,9 +54,8 @@ export function EngineSelector() {
 
   return (
     <>
-      <Chip
+      <SelectorChip
         icon={ENGINE_DETAILS[engineMode].icon}
-        trailingIcon={ChevronDown}
         label={getEngineLabel(engineMode)}
         aria-label={`Engine: ${getEngineLabel(engineMode)}`}
         onPress={openMenu}

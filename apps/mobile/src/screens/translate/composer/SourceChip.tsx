@@ -1,11 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-
-import { Chip } from '../../../components/Chip';
 import { useLanguagePicker } from '../../../hooks/useLanguagePicker';
 import { useComposerStore } from '../../../stores/composerStore';
 import { useTranslationStore } from '../../../stores/translationStore';
 import { AUTO_DETECT, getLanguageName } from '../../../utils/languages';
 import { useJobActions } from '../useJobActions';
+import { SelectorChip } from './SelectorChip';
 
 export function SourceChip() {
   const { pickSource } = useLanguagePicker();
@@ -27,11 +25,10 @@ export function SourceChip() {
   }
 
   return (
-    <Chip
+    <SelectorChip
       hue="blue"
       label={label}
       aria-label={`Source language: ${label}`}
-      trailingIcon={ChevronDown}
       onPress={() => pickSource({ selectedCode: sourceLang, onSelect: changeSource })}
     />
   );

@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The margin offsets the part of the chips' touch targets that is not drawn.
   row: { flexDirection: 'row', alignItems: 'center', marginVertical: -5 },
   scrollView: { flexGrow: 0, flexShrink: 1, marginLeft: -spacing.lg },
-  chips: { paddingLeft: spacing.lg, paddingRight: CHIP_GAP },
+  chips: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   addButton: {
     height: 34,
     alignItems: 'center',
@@ -123,6 +123,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.card,
     // Fades out the chips that scroll under the button.
-    boxShadow: `-2px 0 4px 5px ${colors.page}`,
+    boxShadow: `-1px 0 5px 7px ${colors.page}`,
   },
 }));

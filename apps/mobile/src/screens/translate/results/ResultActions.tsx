@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { TranslationResult } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
@@ -12,7 +12,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { copyText, shareText } from '../../../stores/textActions';
 import { useTranslationStore } from '../../../stores/translationStore';
-import { iconSize, spacing, useTheme } from '../../../theme';
+import { iconSize, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../theme';
 import { formatCount } from '../../../utils/formatting';
 import { playLightHaptic } from '../../../utils/haptics';
 import { hasFailure } from '../../../utils/jobResults';
@@ -64,6 +64,7 @@ export function ResultActions({ isFavourite, ...toggleProps }: ResultActionsProp
 
 function EnginesToggle({ result, areEnginesShown, onToggleEngines }: EnginesToggleProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const Chevron = areEnginesShown ? ChevronUp : ChevronDown;
   const label = formatCount(result.engineOutputs.length, 'engine');
   const hasFailedEngine = hasFailure(result);
@@ -72,10 +73,13 @@ function EnginesToggle({ result, areEnginesShown, onToggleEngines }: EnginesTogg
       aria-label={`${label} for ${getLanguageName(result.targetLang)}${hasFailedEngine ? ', with an error' : ''}`}
       aria-expanded={areEnginesShown}
       onPress={onToggleEngines}
-      style={styles.toggle}
+      // Enlarged text moves to its own line. Otherwise the label shrinks while Stop is shown.
+      style={[styles.toggle, fontScale <= 1 && { flexBasis: MIN_TOUCH_SIZE }]}
     >
       {hasFailedEngine ? <TriangleAlert size={13} color={colors.warning} /> : null}
-      <AppText variant="secondary">{label}</AppText>
+      <AppText variant="secondary" numberOfLines={1} style={styles.toggleLabel}>
+        {label}
+      </AppText>
       <Chevron size={iconSize.chip} color={colors.secondaryText} />
     </Touchable>
   );
@@ -83,5 +87,12 @@ function EnginesToggle({ result, areEnginesShown, onToggleEngines }: EnginesTogg
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: -spacing.md },
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    flexGrow: 1,
+    gap: 3,
+  },
+  toggleLabel: { flexShrink: 1 },
 });
