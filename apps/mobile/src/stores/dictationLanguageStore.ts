@@ -4,7 +4,7 @@ import { persist } from 'zustand/middleware';
 import { languages } from '../api/generated/catalog';
 import { getServices } from '../services/registry';
 import { AUTO_DETECT, findLanguage } from '../utils/languages';
-import { findByLocale, findDictationLocale } from '../utils/speechLocales';
+import { findByLocale, findDictationLocale, getLanguageVariant } from '../utils/speechLocales';
 import { createPersistOptions } from './persistence';
 
 const FALLBACK_LANGUAGE_CODE = 'en';
@@ -38,6 +38,14 @@ export function selectDictationLocale(
   const language = findLanguage(languageCode);
   const deviceLocale = getServices().dictation.getDeviceLocale();
   return language && findDictationLocale(language, supportedLocales, deviceLocale);
+}
+
+export function getDictationLanguageCodes(): Set<string> {
+  const variants = useDictationLanguageStore.getState().supportedLocales?.map(getLanguageVariant);
+  const supportedLanguages = languages.filter(
+    ({ speechLocale }) => variants?.includes(getLanguageVariant(speechLocale)) ?? true,
+  );
+  return new Set(supportedLanguages.map(({ code }) => code));
 }
 
 /** Recognizers cannot detect a language, so Detect means the last one used, else the device's. */

@@ -19,21 +19,26 @@ const VARIANTS: Record<string, string> = {
   'pa-PK': 'pa-Arab',
 };
 
-function parseLocale(locale: string): { variant: string; region: string | undefined } {
+function getRegion(locale: string): string | undefined {
+  return locale.split(/[-_]/).find((subtag) => /^([A-Z]{2}|\d{3})$/.test(subtag));
+}
+
+/** Returns a key that is equal for locales which can substitute for each other. */
+export function getLanguageVariant(locale: string): string {
   const [primarySubtag = '', ...subtags] = locale.split(/[-_]/);
   const language = LANGUAGE_ALIASES[primarySubtag] ?? primarySubtag;
   const script = subtags.find((subtag) => subtag.length === 4);
-  const region = subtags.find((subtag) => /^([A-Z]{2}|\d{3})$/.test(subtag));
-  const variant = VARIANTS[`${language}-${region}`] ?? VARIANTS[`${language}-${script}`];
-  return { variant: variant ?? language, region };
+  return (
+    VARIANTS[`${language}-${getRegion(locale)}`] ?? VARIANTS[`${language}-${script}`] ?? language
+  );
 }
 
 function isSameLanguage(firstLocale: string, secondLocale: string): boolean {
-  return parseLocale(firstLocale).variant === parseLocale(secondLocale).variant;
+  return getLanguageVariant(firstLocale) === getLanguageVariant(secondLocale);
 }
 
 function isSameRegion(firstLocale: string, secondLocale: string): boolean {
-  return parseLocale(firstLocale).region === parseLocale(secondLocale).region;
+  return getRegion(firstLocale) === getRegion(secondLocale);
 }
 
 /** Returns the first candidate with the language and region of `locale`, else with its language. */

@@ -7,6 +7,8 @@ import { buildAccount } from '../fakes/fixtures';
 import { pressButton, type RenderAppOptions } from '../support/renderApp';
 import { advanceTime, buildDocument, createFailingHandler, renderDocuments } from './support';
 
+// No test here needs the first tab, which is slow to render.
+jest.mock('../../src/screens/translate/TranslateScreen', () => ({ TranslateScreen: () => null }));
 jest.useFakeTimers();
 
 async function renderDetail(overrides: Partial<DocumentJob> = {}, options?: RenderAppOptions) {

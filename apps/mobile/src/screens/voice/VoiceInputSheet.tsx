@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { HeaderButton } from '../../components/HeaderButton';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
+import { getDictationLanguageCodes } from '../../stores/dictationLanguageStore';
 import { useDictationStore } from '../../stores/dictationStore';
 import { spacing } from '../../theme';
 import { getLanguageName } from '../../utils/languages';
@@ -70,12 +71,18 @@ interface LanguageSearchProps {
 /** The list is part of the sheet, because iOS cannot present the Language Picker over a modal. */
 function LanguageSearch({ selectedCode, onSelect }: LanguageSearchProps) {
   const [query, setQuery] = useState('');
+  const [supportedCodes] = useState(getDictationLanguageCodes);
   const height = useWindowDimensions().height * LIST_HEIGHT_FRACTION;
   return (
     <>
       <SearchField placeholder="Search languages" value={query} onChangeText={setQuery} />
       <View style={[styles.shrinkable, { height }]}>
-        <LanguageList query={query} selectedCodes={[selectedCode]} onPressLanguage={onSelect} />
+        <LanguageList
+          query={query}
+          selectedCodes={[selectedCode]}
+          isLanguageOffered={(code) => supportedCodes.has(code)}
+          onPressLanguage={onSelect}
+        />
       </View>
     </>
   );
