@@ -12,6 +12,11 @@ const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
   account_deleted: 'Your account has been deleted.',
 };
 
+/** The app has one toast host, and every open sheet adds another. */
+function selectIsSheetOpen({ hostIds }: { hostIds: string[] }): boolean {
+  return hostIds.length > 1;
+}
+
 /** Reopens the screen on which the sign-in began, when its link launched the app. */
 function useLaunchRoute(): void {
   useEffect(() => {
@@ -25,9 +30,11 @@ function useLaunchRoute(): void {
 
 function useSignInPresentation(): void {
   const verification = useSignInStore((state) => state.verification);
+  // iOS cannot present a modal screen while a sheet is open.
+  const isSheetOpen = useToastStore(selectIsSheetOpen);
   useEffect(() => {
-    if (verification) navigationRef.navigate('SignIn', undefined, { pop: true });
-  }, [verification]);
+    if (verification && !isSheetOpen) navigationRef.navigate('SignIn', undefined, { pop: true });
+  }, [verification, isSheetOpen]);
 }
 
 function useSignOutNotice(): void {
@@ -40,8 +47,7 @@ function useSignOutNotice(): void {
 }
 
 function showInterstitialIfIdle(): void {
-  // The app has one toast host, and every open sheet adds another.
-  const isSheetOpen = useToastStore.getState().hostIds.length > 1;
+  const isSheetOpen = selectIsSheetOpen(useToastStore.getState());
   if (getFocusedTab() !== 'Translate' || isSheetOpen || Keyboard.isVisible()) return;
   recordInterstitial();
   navigationRef.navigate('Interstitial');

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { reportCrash } from '../stores/crashReportStore';
+import { useTranslationStore } from '../stores/translationStore';
 import { createThemedStyles } from '../theme';
 import { EmptyState } from './EmptyState';
 
@@ -20,7 +21,7 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
           icon={TriangleAlert}
           hue="orange"
           title="Something went wrong"
-          message="Tutti ran into a problem. Your history and the text you were translating are still on this device."
+          message="Your history and the text you were translating are still on this phone."
           action={{ label: 'Restart Tutti', onPress: onRestart }}
         />
       </ScrollView>
@@ -38,6 +39,8 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   override componentDidCatch(error: unknown): void {
     void reportCrash(error);
+    // If the open job caused the error, it would cause it again. History still has the job.
+    useTranslationStore.getState().closeJob();
   }
 
   override render(): ReactNode {

@@ -5,9 +5,10 @@ import { HeaderButton } from '../components/HeaderButton';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** Puts a close button in a modal screen's header. */
-export function useCloseButton(): void {
+export function useCloseButton(isModal = true): void {
   const navigation = useAppNavigation();
   useLayoutEffect(() => {
+    if (!isModal) return;
     navigation.setOptions({
       headerLeft: () => (
         <HeaderButton
@@ -19,5 +20,5 @@ export function useCloseButton(): void {
         />
       ),
     });
-  }, [navigation]);
+  }, [isModal, navigation]);
 }

@@ -10,10 +10,9 @@ import type { EngineName } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { ScrollScreen } from '../../components/ScrollScreen';
 import { useUsageStore } from '../../stores/usageStore';
-import { GoogleAttribution } from './GoogleAttribution';
 import { PolicyCard } from './PolicyCard';
+import { PolicyPage } from './PolicyPage';
 
 const VENDORS: Record<EngineName, { name: string; dataUse: string }> = {
   google: { name: 'Google Translate', dataUse: 'Holds it briefly, and doesn’t train on it.' },
@@ -46,7 +45,7 @@ function VendorSection() {
 
 export function PrivacyScreen() {
   return (
-    <ScrollScreen>
+    <PolicyPage>
       <PolicyCard icon={Smartphone} hue="green" title="As a guest">
         Your history stays on this phone. Our server passes your text to the engines and keeps only
         a count of the characters.
@@ -73,7 +72,6 @@ export function PrivacyScreen() {
         Delete account erases the account too. Both start at once, and stored files are gone within
         30 days.
       </PolicyCard>
-      <GoogleAttribution />
-    </ScrollScreen>
+    </PolicyPage>
   );
 }

@@ -37,6 +37,8 @@ function getDataDeletionText(): ConfirmationText {
 function CrashReportsRow() {
   const { colors } = useTheme();
   const isEnabled = useCrashReportStore((state) => state.isEnabled);
+  // react-native-web reads the second name while the switch is on.
+  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <ListRow
       icon={Bug}
@@ -47,7 +49,7 @@ function CrashReportsRow() {
           value={isEnabled}
           onValueChange={setCrashReportsEnabled}
           trackColor={{ true: colors.accentFill, false: colors.outline }}
-          thumbColor={colors.onFill}
+          {...thumbColors}
           style={{ alignSelf: 'center' }}
         />
       }

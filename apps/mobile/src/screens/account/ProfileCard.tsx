@@ -38,7 +38,9 @@ function Identity({ email, status, action }: IdentityProps) {
         <IconTile icon={UserRound} hue="grey" size={AVATAR_SIZE} isRound />
       )}
       <View style={styles.texts}>
-        <AppText variant="cardTitle">{email ?? 'Guest'}</AppText>
+        <AppText variant="cardTitle" numberOfLines={1} ellipsizeMode="middle">
+          {email ?? 'Guest'}
+        </AppText>
         <AppText variant="secondary">{status}</AppText>
       </View>
       {action}

@@ -4,13 +4,12 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Languages from 'lucide-react-native/icons/languages';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { GoogleAttribution } from './GoogleAttribution';
 import { PolicyCard } from './PolicyCard';
+import { PolicyPage } from './PolicyPage';
 
 export function TermsScreen() {
   return (
-    <ScrollScreen>
+    <PolicyPage>
       <PolicyCard icon={Languages} hue="blue" title="Translations can be wrong">
         Machines write them, and neither Tutti nor Google nor any other engine’s maker warrants that
         they are accurate or fit for a purpose. Have a qualified person check anything medical,
@@ -31,7 +30,6 @@ export function TermsScreen() {
         Premium is billed by your app store and renews until you cancel it there. Deleting your
         account doesn’t cancel it. When it ends, you return to the free plan and keep your history.
       </PolicyCard>
-      <GoogleAttribution />
-    </ScrollScreen>
+    </PolicyPage>
   );
 }

@@ -71,7 +71,7 @@ export function HouseInterstitial({ onClose, onOpenPaywall }: InterstitialAdProp
         <Hero
           image={<Logo size={84} />}
           title="Say it to more people"
-          message="Tutti Premium gives you room for the whole team."
+          message="Tutti Premium has room for everyone."
         />
         <Card style={styles.benefits}>
           {BENEFITS.map((benefit) => (
