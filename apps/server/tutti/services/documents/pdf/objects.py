@@ -1,5 +1,6 @@
 """Typed access to PDF objects. A missing or mistyped entry reads as empty, as in viewers."""
 
+import copy
 from collections.abc import Collection
 from decimal import Decimal
 
@@ -53,15 +54,11 @@ def get_annotation_boxes(page: Object, subtype: str) -> dict[int, Box]:
     }
 
 
-def copy_without(source: Object, excluded_keys: Collection[str]) -> Dictionary:
-    """Return a shallow copy of a dictionary, or of a stream's dictionary."""
-    return Dictionary(
-        {
-            key: value
-            for key, value in source.items()
-            if key not in excluded_keys and value is not None
-        }
-    )
+def copy_dictionary(dictionary: Object, excluded_keys: Collection[str] = ()) -> Object:
+    """Return a shallow, direct copy."""
+    result = copy.copy(dictionary)
+    delete_keys(result, excluded_keys)
+    return result
 
 
 def delete_keys(dictionary: Object, keys: Collection[str]) -> None:

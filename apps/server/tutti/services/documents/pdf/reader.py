@@ -43,8 +43,8 @@ def extract_and_remove_text(pdf: Pdf, path: Path, limits: DocumentLimits) -> Doc
     for content in _interpret_pages(pdf):
         words = _read_words(content, path)
         page = _extract_page([] if _is_garbled(words) else words, content)
+        remover.rewrite_page(content)
         if page.stacks:
-            remover.rewrite_page(content)
             result.pages.append(page)
         elif _is_garbled(words) or _may_be_scan(content):
             result.pages_without_text.append(content.page_index + 1)

@@ -8,43 +8,45 @@ import zlib
 from collections import Counter
 
 import pikepdf
-from pikepdf import Array, ContentStreamInstruction, Dictionary, Name, Object, Operator, Pdf, String
+from pikepdf import Array, Dictionary, Name, Object, Pdf, String
 
 from tutti.services.documents.pdf.extraction.content import (
     ContentStream,
     Instruction,
     PageContent,
     TextRun,
+    create_instruction,
     get_operands,
 )
 from tutti.services.documents.pdf.extraction.fonts import Font
 from tutti.services.documents.pdf.extraction.glyphs import get_text_space_scale
-from tutti.services.documents.pdf.objects import copy_without, get_resource
+from tutti.services.documents.pdf.objects import copy_dictionary, get_resource
 
 OVERLAY_NAME = Name("/Translation")
 FIRST_CLIPPING_RENDER_MODE = 4
 
 _CLOSING_OPERATORS = {"BT": "ET", "BMC": "EMC", "BDC": "EMC", "q": "Q"}
 _SOURCE_TEXT_KEYS = ("/ActualText", "/Alt", "/E", "/Lang")
-_ENCODING_KEYS = ("/Length", "/Filter", "/DecodeParms")
 
 
 class TextRemover:
     def __init__(self, pdf: Pdf) -> None:
         self._pdf = pdf
+        self._empty_overlay = pdf.make_stream(b"", Subtype=Name.Form, BBox=[0, 0, 1, 1])
         self._rewritten_forms: dict[tuple[tuple[int, int], bytes, bytes], Object] = {}
 
     def rewrite_page(self, content: PageContent) -> None:
-        """Rewrite the page, and make it draw the XObject OVERLAY_NAME last."""
+        """Rewrite the page, and make it draw the XObject OVERLAY_NAME, which starts empty, last."""
         used_fonts = {run.font for run in content.text_runs if _keeps_glyphs(run)}
         data, resources = self._rewrite_stream(content.stream, used_fonts)
         page = content.stream.owner
-        page.Contents = self._create_stream(b"q\n%b\nQ %b Do" % (data, OVERLAY_NAME.unparse()))
+        page.Contents = self._create_stream(
+            b"q\n%b\nQ %b Do" % (data, OVERLAY_NAME.unparse()), Dictionary()
+        )
+        resources.XObject[OVERLAY_NAME] = self._empty_overlay
         page.Resources = resources
 
-    def _rewrite_stream(
-        self, stream: ContentStream, used_fonts: set[Font]
-    ) -> tuple[bytes, Dictionary]:
+    def _rewrite_stream(self, stream: ContentStream, used_fonts: set[Font]) -> tuple[bytes, Object]:
         forms = {
             index: self._rewrite_form(form, used_fonts) for index, form in stream.forms.items()
         }
@@ -62,15 +64,17 @@ class TextRemover:
         data, resources = self._rewrite_stream(form, used_fonts)
         key = (form.owner.objgen, data, resources.unparse())
         if key not in self._rewritten_forms:
-            copy = self._rewritten_forms[key] = self._create_stream(data)
-            for name, value in copy_without(form.owner, (*_ENCODING_KEYS, "/PieceInfo")).items():
-                copy[name] = value
-            copy.Resources = resources
+            dictionary = copy_dictionary(form.owner.stream_dict, ("/DecodeParms", "/PieceInfo"))
+            dictionary.Resources = resources
+            self._rewritten_forms[key] = self._create_stream(data, dictionary)
         return self._rewritten_forms[key]
 
-    def _create_stream(self, data: bytes) -> Object:
+    def _create_stream(self, data: bytes, dictionary: Object) -> Object:
         """Compress here, so that it is not done again for each target."""
-        return self._pdf.make_stream(zlib.compress(data), Filter=Name.FlateDecode)
+        stream = self._pdf.make_stream(b"")
+        stream.stream_dict = dictionary
+        stream.write(zlib.compress(data), filter=Name.FlateDecode)
+        return stream
 
 
 class _StreamRewriter:
@@ -97,10 +101,10 @@ class _StreamRewriter:
                     continue
                 open_counts[operator] -= 1
             result += self._rewrite_instruction(index, operator)
-        return result + [_create_instruction(operator) for operator in open_counts.elements()]
+        return result + [create_instruction(operator) for operator in open_counts.elements()]
 
-    def build_resources(self) -> Dictionary:
-        resources = copy_without(self._stream.resources, ())
+    def build_resources(self) -> Object:
+        resources = copy_dictionary(self._stream.resources)
         resources.Font, resources.XObject = self._fonts, self._xobjects
         return resources
 
@@ -113,7 +117,7 @@ class _StreamRewriter:
         if font := stream.fonts.get(index):
             return self._keep_font(instruction) if font in self._used_fonts else []
         if (path := stream.paths.get(index)) and path.is_removed:
-            return [_create_instruction("n")]
+            return [create_instruction("n")]
         if operator == "ET":
             return [instruction, *self._replace_text_clip()]
         if operator == "Do":
@@ -127,7 +131,7 @@ class _StreamRewriter:
         runs, self._clipping_runs = self._clipping_runs, []
         if not runs or any(map(_keeps_glyphs, runs)):
             return []
-        return [_create_instruction("re", 0, 0, 0, 0), *map(_create_instruction, ("W", "n"))]
+        return [create_instruction("re", 0, 0, 0, 0), *map(create_instruction, ("W", "n"))]
 
     def _keep_font(self, instruction: Instruction) -> list[Instruction]:
         name = instruction.operands[0]
@@ -144,15 +148,17 @@ class _StreamRewriter:
             return []
         name = Name(f"/X{xobject.objgen[0]}")
         self._xobjects[name] = xobject
-        return [_create_instruction("Do", name)]
+        return [create_instruction("Do", name)]
 
     def _remove_actual_text(self, instruction: Instruction) -> Instruction:
         match get_operands(instruction):
             case [tag, operand]:
                 properties = get_resource(self._stream.resources, "/Properties", operand) or operand
-                if isinstance(properties, Dictionary) and properties.keys() & {*_SOURCE_TEXT_KEYS}:
-                    return _create_instruction(
-                        "BDC", tag, copy_without(properties, _SOURCE_TEXT_KEYS)
+                if isinstance(properties, Dictionary) and any(
+                    key in properties for key in _SOURCE_TEXT_KEYS
+                ):
+                    return create_instruction(
+                        "BDC", tag, copy_dictionary(properties, _SOURCE_TEXT_KEYS)
                     )
         return instruction
 
@@ -168,10 +174,10 @@ class _StreamRewriter:
             return [instruction]
         result: list[Instruction] = []
         if operator == '"':
-            result.append(_create_instruction("Tw", run.state.word_spacing))
-            result.append(_create_instruction("Tc", run.state.character_spacing))
+            result.append(create_instruction("Tw", run.state.word_spacing))
+            result.append(create_instruction("Tc", run.state.character_spacing))
         if operator in ("'", '"'):
-            result.append(_create_instruction("T*"))
+            result.append(create_instruction("T*"))
         if keeps_glyphs:
             result.append(self._show_remaining_glyphs(run))
         return result
@@ -187,12 +193,8 @@ class _StreamRewriter:
                 items.append(adjustment)
             items.append(String(glyph.code))
             self._text_offset = glyph.offset + glyph.advance
-        return _create_instruction("TJ", Array(items))
+        return create_instruction("TJ", Array(items))
 
 
 def _keeps_glyphs(run: TextRun) -> bool:
     return get_text_space_scale(run) != 0 and not all(glyph.is_removed for glyph in run.glyphs)
-
-
-def _create_instruction(operator: str, *operands: Object | float) -> Instruction:
-    return ContentStreamInstruction(operands, Operator(operator))

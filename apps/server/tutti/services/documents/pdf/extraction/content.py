@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from enum import Enum, auto
 from typing import NamedTuple
 
-from pikepdf import ContentStreamInlineImage, ContentStreamInstruction, Object
+from pikepdf import ContentStreamInlineImage, ContentStreamInstruction, Object, Operator
 
 from tutti.services.documents.pdf.extraction.fonts import Font
 from tutti.services.documents.pdf.geometry import Box, Matrix
@@ -14,6 +14,10 @@ Rgb = tuple[int, int, int]
 
 BLACK: Rgb = (0, 0, 0)
 WHITE: Rgb = (255, 255, 255)
+
+
+def create_instruction(operator: str, *operands: Object | float) -> Instruction:
+    return ContentStreamInstruction(operands, Operator(operator))
 
 
 def get_operands(instruction: Instruction) -> list[Object]:

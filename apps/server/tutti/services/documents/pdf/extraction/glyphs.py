@@ -1,8 +1,10 @@
 """Positions the glyphs of each text run in text space."""
 
+import math
 from collections.abc import Sequence
 from itertools import groupby
 
+from tutti.core.document_errors import DocumentError, DocumentErrorCode
 from tutti.services.documents.pdf.extraction.content import Glyph, TextRun
 from tutti.services.documents.pdf.extraction.probe import normalize_text
 
@@ -16,6 +18,8 @@ def position_glyphs(runs: Sequence[TextRun]) -> None:
     for run in runs:
         run.start_offset = 0 if run.starts_line else offset
         offset = run.end_offset = _position_run(run)
+        if not math.isfinite(sum(run.line_matrix) + offset + run.state.font_size + run.state.rise):
+            raise DocumentError(DocumentErrorCode.DAMAGED_FILE, "a text position is not finite")
     for marked_content, marked_runs in groupby(runs, key=lambda run: run.marked_content):
         actual_text = normalize_text(marked_content.actual_text).strip()
         if 0 < len(actual_text) <= MAX_ACTUAL_TEXT_LENGTH:

@@ -55,7 +55,12 @@ def interpret_page(page: pikepdf.Page, page_index: int, cache: ResourceCache) ->
 
 
 def _parse_stream(owner: Object, resources: Object) -> ContentStream:
-    instructions = pikepdf.parse_content_stream(owner)
+    try:
+        instructions = pikepdf.parse_content_stream(owner)
+    except (TypeError, ValueError, IndexError):
+        raise DocumentError(
+            DocumentErrorCode.DAMAGED_FILE, "a content stream is malformed"
+        ) from None
     operators = [instruction.operator.unparse().decode("latin-1") for instruction in instructions]
     return ContentStream(owner, resources, instructions, operators)
 

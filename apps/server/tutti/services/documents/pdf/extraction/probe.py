@@ -30,6 +30,7 @@ MAX_PLAUSIBLE_ADVANCE = 1.5
 # A font without a Unicode mapping is read as ASCII if this share of its codes are ASCII letters.
 MIN_ASCII_LETTER_SHARE = 0.55
 
+_EXPANDED_ARABIC_LIGATURE = regex.compile(r"ل[آأإا]|الله")
 _CONTROL_CHARACTER = regex.compile(r"[\p{Cc}\p{Cs}\p{Cn}]")
 # Ligatures, Arabic presentation forms and the radicals that some producers write for ideographs.
 _COMPATIBILITY_FORM = regex.compile(r"[\ufb00-\ufdff\ufe70-\ufefc\u2f00-\u2fd5]")
@@ -74,10 +75,14 @@ def _read_paints(page: pdfium.PdfPage, paints: Sequence[Paint]) -> None:
 
 
 def _draw_codes(font: Font, codes: Sequence[bytes]) -> tuple[Dictionary, str]:
-    """Draw each code twice: the origin of the second copy is the advance of the first."""
+    """Draw each code alone, then as a spaced pair, whose origin is the code's advance.
+
+    The pair gives the text, because PDFium skips a lone glyph that has no outline.
+    The slant gives a width to the pair of a vertical font.
+    """
     rows = "".join(
-        f"1 0 0 1 0 {-row * ROW_HEIGHT} Tm <{code.hex()}> Tj <{code.hex()}> Tj\n"
-        for row, code in enumerate(codes)
+        f"1 0 0.1 1 0 {-row * ROW_HEIGHT} Tm <{code}> Tj [<{code}> -2000 <{code}>] TJ\n"
+        for row, code in enumerate(map(bytes.hex, codes))
     )
     return Dictionary(Font=Dictionary(F=font.dictionary)), f"BT /F {PROBE_FONT_SIZE} Tf {rows} ET"
 
@@ -88,17 +93,15 @@ def _read_metrics(page: pdfium.PdfPage, font: Font, codes: Sequence[bytes]) -> N
     matrix = pdfium_api.FS_MATRIX()
     for row, code in enumerate(codes):
         baseline = -row * ROW_HEIGHT
-        first_copy = pdfium_api.FPDFPage_GetObject(page, 2 * row)
-        second_copy = pdfium_api.FPDFPage_GetObject(page, 2 * row + 1)
-        if not second_copy:
+        single = pdfium_api.FPDFPage_GetObject(page, 2 * row)
+        pair = pdfium_api.FPDFPage_GetObject(page, 2 * row + 1)
+        if not pair:
             font.metrics[code] = GlyphMetrics(UNREADABLE, 0, 0, 0)
             continue
-        pdfium_api.FPDFPageObj_GetBounds(first_copy, left, bottom, right, top)
-        pdfium_api.FPDFPageObj_GetMatrix(second_copy, matrix)
-        text = texts.get(ctypes.addressof(first_copy.contents), "")
-        if RIGHT_TO_LEFT.match(text):
-            # PDFium reverses the letters of a right-to-left ligature.
-            text = text[::-1]
+        pdfium_api.FPDFPageObj_GetBounds(single, left, bottom, right, top)
+        pdfium_api.FPDFPageObj_GetMatrix(pair, matrix)
+        pair_text = texts.get(ctypes.addressof(pair.contents), "")
+        text = _restore_ligature_order(pair_text[: max(1, len(pair_text) // 2)])
         font.metrics[code] = GlyphMetrics(
             text=normalize_text(text) or (UNREADABLE if top.value > bottom.value else " "),
             advance=(matrix.f - baseline if font.is_vertical else matrix.e) / PROBE_FONT_SIZE,
@@ -124,6 +127,14 @@ def _read_texts(page: pdfium.PdfPage, *, accepts_unmapped: bool) -> dict[int, st
             if text_object := pdfium_api.FPDFText_GetTextObject(handle, index):
                 texts[ctypes.addressof(text_object.contents)] += character
     return texts
+
+
+def _restore_ligature_order(text: str) -> str:
+    """PDFium reverses a right-to-left ligature, unless it expands one from a presentation form."""
+    if not RIGHT_TO_LEFT.search(text) or _EXPANDED_ARABIC_LIGATURE.fullmatch(text):
+        return text
+    restored = text[::-1]
+    return "".join(sorted(restored, key=unicodedata.combining))
 
 
 def normalize_text(text: str) -> str:

@@ -5,7 +5,7 @@ from pikepdf import Dictionary, Name, Object, Pdf
 from tutti.services.documents.pdf.extraction.content import Paint
 from tutti.services.documents.pdf.extraction.fonts import Font, read_font
 from tutti.services.documents.pdf.extraction.probe import probe_resources
-from tutti.services.documents.pdf.objects import copy_without, get_array, get_dictionary
+from tutti.services.documents.pdf.objects import copy_dictionary, get_array, get_dictionary
 
 
 class ResourceCache:
@@ -27,7 +27,7 @@ class ResourceCache:
         key = dictionary.unparse()
         if key not in self._fonts:
             if not dictionary.is_indirect:
-                dictionary = self._pdf.make_indirect(copy_without(dictionary, ()))
+                dictionary = self._pdf.make_indirect(copy_dictionary(dictionary))
             self._fonts[key] = read_font(dictionary)
         return self._fonts[key]
 

@@ -23,7 +23,7 @@ NEIGHBOR_DISTANCE = 1.0
 EDGE_TOLERANCE = 0.4
 EVEN_SPACE_TOLERANCE = 0.06
 MIN_LEADER_LENGTH = 4
-MAX_LEADER_GAP = 2.0
+MAX_LEADER_GAP = 2.5
 
 _FILLER = re.compile(r"[._·…]+")
 _EMBEDDED_FILLER = re.compile(rf"[._·…]{{{MIN_LEADER_LENGTH}}}")
@@ -120,7 +120,9 @@ def _is_stretched_space(row: Line, index: int, gaps: dict[int, Box], rows: BoxIn
     reach = gap.expand(0, row.box.height / 2 + NEIGHBOR_DISTANCE * row.size)
     neighbors = [other for other in rows.find_overlapping(reach) if other is not row]
     bridges = [other for other in neighbors if _bridges_gap(other, gap)]
-    is_run_in = is_narrow and (bridges or before.text.endswith(":"))
+    is_run_in = is_narrow and (
+        bridges or before.text.endswith(":") or _is_ideographic_space(before, after)
+    )
     if is_run_in and not any(_shares_gap(other, gap) for other in neighbors):
         return True
     if _is_evenly_justified(row, [*gaps.values()], neighbors):
@@ -134,6 +136,11 @@ def _is_stretched_space(row: Line, index: int, gaps: dict[int, Box], rows: BoxIn
         return True
     is_lowercase_phrase = before.text[-1:].isalpha() and after.text[:1].islower()
     return is_lowercase_phrase and not any(_shares_gap(other, gap) for other in neighbors)
+
+
+def _is_ideographic_space(before: Word, after: Word) -> bool:
+    is_one_run = after.follows_space and before.paint_order == after.paint_order
+    return is_one_run and bool(UNSPACED.match(after.text))
 
 
 def _is_evenly_justified(row: Line, gaps: Sequence[Box], neighbors: Sequence[Line]) -> bool:

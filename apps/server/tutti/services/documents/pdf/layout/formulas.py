@@ -26,7 +26,7 @@ MAX_BAR_DISTANCE = 0.3
 MAX_INLINE_HEIGHT = 1.9
 
 _ORDINAL_SUFFIX = regex.compile(r"st|nd|rd|th|e|er|re|ème|[oa]")
-_OPERAND = regex.compile(r"[\d\p{P}\p{S}\p{M}\p{Lm}\p{Greek}]*")
+_OPERAND = regex.compile(r"(?:[\d\p{P}\p{S}\p{M}\p{Lm}]|\p{Greek}(?!\p{L}))*")
 _OPERATOR = regex.compile(r"\p{Sm}")
 _VARIABLE = regex.compile(r"\P{L}*(?:\p{LC}|\p{Lu}\p{LC})\P{L}*")
 _SINGLE_LETTER = regex.compile(r"\P{L}*\p{LC}\P{L}*")
@@ -40,12 +40,9 @@ def group_formulas(line: Line, graphics: BoxIndex[Graphic]) -> list[Line]:
     if line.words[0].scan_background:
         return [line]
     words = [part for word in line.words for part in _detach_odd_glyphs(word)]
-    flags = [
-        is_symbolic(word) or _is_script(words, index, line) for index, word in enumerate(words)
-    ]
+    flags = _flag_formula_words(words, line)
     if not any(flags):
         return [line]
-    _extend_to_operands(words, flags)
     parts: list[list[Word]] = [[]]
     for is_formula, pairs in groupby(zip(words, flags, strict=True), key=lambda pair: pair[1]):
         group = [word for word, _ in pairs]
@@ -68,6 +65,10 @@ def is_display_formula(line: Line) -> bool:
     return word.is_verbatim and word.ink_box.height > MAX_INLINE_HEIGHT * line.size
 
 
+def is_ordinal_suffix(previous: Word, word: Word) -> bool:
+    return previous.text[-1:].isdigit() and bool(_ORDINAL_SUFFIX.fullmatch(word.text))
+
+
 def _detach_odd_glyphs(word: Word) -> list[Word]:
     if not is_untypesettable(word.text):
         return [word]
@@ -82,24 +83,41 @@ def _is_script(words: Sequence[Word], index: int, line: Line) -> bool:
         return False
     if word.style.size > MAX_SCRIPT_SIZE * line.size:
         return offset >= MIN_STACKED_OFFSET and not is_prose(word)
-    follows_number = index > 0 and words[index - 1].text[-1:].isdigit()
-    return not (follows_number and _ORDINAL_SUFFIX.fullmatch(word.text))
+    return index == 0 or not is_ordinal_suffix(words[index - 1], word)
 
 
-def _extend_to_operands(words: Sequence[Word], flags: list[bool]) -> None:
-    """Flag the digits, brackets and variables that a text font adds to a formula."""
+def _flag_formula_words(words: Sequence[Word], line: Line) -> list[bool]:
+    """Mathematics spreads to the digits and variables beside it, but a script only to its base."""
+    flags = [is_symbolic(word) for word in words]
+    script_indexes = {index for index in range(len(words)) if _is_script(words, index, line)}
+    if not (script_indexes or any(flags)):
+        return flags
     rightwards = [(index, index - 1) for index in range(1, len(words))]
     leftwards = [(neighbor, index) for index, neighbor in reversed(rightwards)]
     for index, neighbor in rightwards + leftwards:
         if flags[neighbor] and not flags[index]:
-            flags[index] = _is_operand(words[index], words[neighbor])
+            flags[index] = index in script_indexes or _is_operand(words[index], words[neighbor])
+    for index, neighbor in rightwards + leftwards:
+        is_base = neighbor in script_indexes and _is_script_base(words[index], words[neighbor])
+        flags[index] = flags[index] or is_base or index in script_indexes
+    return flags
+
+
+def _is_touching(word: Word, neighbor: Word) -> bool:
+    gap = max(word.left - neighbor.right, neighbor.left - word.right)
+    return gap < MIN_SPACE_WIDTH * word.style.size
+
+
+def _is_script_base(word: Word, script: Word) -> bool:
+    facing_character = word.text[-1:] if word.left < script.left else word.text[:1]
+    is_short = _VARIABLE.fullmatch(word.text) or _OPERAND.fullmatch(word.text)
+    return bool(is_short) and facing_character.isalnum() and _is_touching(word, script)
 
 
 def _is_operand(word: Word, neighbor: Word) -> bool:
     if _OPERAND.fullmatch(word.text):
-        return not is_prose(word)
-    gap = max(word.left - neighbor.right, neighbor.left - word.right)
-    if gap < MIN_SPACE_WIDTH * word.style.size and _VARIABLE.fullmatch(word.text):
+        return True
+    if _is_touching(word, neighbor) and _VARIABLE.fullmatch(word.text):
         return True
     facing_character = neighbor.text[:1] if word.left < neighbor.left else neighbor.text[-1:]
     if _OPERATOR.match(facing_character) and _SINGLE_LETTER.fullmatch(word.text):
@@ -120,7 +138,8 @@ def _trim_punctuation(words: list[Word]) -> tuple[list[Word], list[Word], list[W
         elif glyphs[end - 1].text not in _SENTENCE_PUNCTUATION:
             break
         end -= 1
-    if end > 1 and depth > 0 and glyphs[0].text in _OPENING_BRACKETS:
+    is_unpaired = depth > 0 and glyphs[0].text in _OPENING_BRACKETS
+    if end > 1 and (is_unpaired or glyphs[0].text in _SENTENCE_PUNCTUATION):
         start = 1
     return glyphs[:start], glyphs[start:end], glyphs[end:]
 

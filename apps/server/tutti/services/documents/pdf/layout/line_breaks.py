@@ -25,6 +25,7 @@ MAX_GUTTER_WIDTH = 4.0
 MIN_LONG_LINE_SHARE = 0.6
 ROW_TOLERANCE = 0.15
 MAX_ENTRY_WORD_COUNT = 2
+CASELESS_COMMAS = ("，", "、", "،")
 
 _LOWERCASE_START = regex.compile(r"[\p{Ps}\p{Pi}]?\p{Ll}")
 _OPEN_ENDING = regex.compile(r"\p{Ll}{1,3}|[&/]")
@@ -61,6 +62,8 @@ def _is_full(line: Line, following: Line, block: Sequence[Line], page: Surroundi
     column = enclose_boxes(other.text_box for other in block)
     room = _get_room(line, page)
     if is_prose_width(line, page.page_box):
+        if _is_caseless_sentence(line, following):
+            return True
         return _is_running_text(block, column) or not _had_room(
             line, following, room, MAX_GUTTER_WIDTH
         )
@@ -161,6 +164,15 @@ def _changes_style(line: Line, following: Line) -> bool:
 
 def _is_labelled(line: Line) -> bool:
     return bool(_LABEL.match(" ".join(word.text for word in line.words)))
+
+
+def _is_caseless_sentence(line: Line, following: Line) -> bool:
+    """In a script without case, only punctuation shows that two lines hold one sentence."""
+    last_character = line.ending[-1:]
+    is_open = last_character.isalpha() and last_character.lower() == last_character.upper()
+    return (is_open or last_character in CASELESS_COMMAS) and bool(
+        SENTENCE_END.search(following.ending)
+    )
 
 
 def _is_long(line: Line, column: Box) -> bool:

@@ -7,6 +7,7 @@ from statistics import median
 
 from tutti.services.documents.pdf.extraction.words import ASCENT, MIN_SPACE_WIDTH, Word, join_words
 from tutti.services.documents.pdf.geometry import BoxIndex
+from tutti.services.documents.pdf.layout.cells import MAX_LEADER_GAP
 from tutti.services.documents.pdf.layout.model import Line
 from tutti.services.documents.pdf.layout.vocabulary import is_function_name, is_prose, is_symbolic
 
@@ -98,7 +99,7 @@ def _merge_fragments(fragments: Sequence[Line]) -> list[list[Word]]:
         visited.add(first)
         members = [first]
         for member in members:
-            for other in index.find_overlapping(member.box.expand(member.size, 0)):
+            for other in index.find_overlapping(member.box.expand(MAX_LEADER_GAP * member.size, 0)):
                 if other not in visited and _share_row(member, other):
                     visited.add(other)
                     members.append(other)
@@ -110,8 +111,10 @@ def _merge_fragments(fragments: Sequence[Line]) -> list[list[Word]]:
 def _share_row(first: Line, second: Line) -> bool:
     smaller_size, size = sorted((first.size, second.size))
     gap = max(second.box.left - first.box.right, first.box.left - second.box.right)
+    on_right = first if first.box.left > second.box.left else second
+    is_leader = not on_right.words[0].text.strip(".")
     return (
-        gap <= MAX_FRAGMENT_GAP * smaller_size
+        gap <= (MAX_LEADER_GAP if is_leader else MAX_FRAGMENT_GAP) * smaller_size
         and size <= MAX_SIZE_RATIO * smaller_size
         and abs(first.baseline - second.baseline) <= MAX_FRAGMENT_OFFSET * smaller_size
     )
@@ -168,4 +171,7 @@ def _join_tracked_letters(words: list[Word]) -> list[Word]:
         if is_spaced or gap >= tracking + MIN_SPACE_WIDTH or word.style != groups[-1][0].style:
             groups.append([])
         groups[-1].append(word)
-    return [join_words(group) for group in groups]
+    joined_words = [join_words(group) for group in groups]
+    for word in joined_words[:-1]:
+        word.right += max(0, tracking) * word.style.size
+    return joined_words

@@ -8,6 +8,7 @@ from tutti.services.documents.pdf.characters import RIGHT_TO_LEFT, UNREADABLE, U
 from tutti.services.documents.pdf.extraction.content import PageContent
 from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.extraction.words import MIN_SPACE_WIDTH, Style, Word
+from tutti.services.documents.pdf.layout.formulas import is_ordinal_suffix
 from tutti.services.documents.pdf.layout.model import Frame, Line, Paragraph, Stack
 from tutti.services.documents.pdf.objects import get_array
 from tutti.services.documents.pdf.text import bidi
@@ -83,6 +84,8 @@ class _BlockBuilder:
         previous = line.words[0]
         for word in line.words:
             style, link = _simplify_style(word.style, paragraph.style), self._get_link(word)
+            if is_ordinal_suffix(previous, word):
+                style = _simplify_style(previous.style, paragraph.style)
             if _has_space_between(previous, word):
                 pieces.append(Span(" ", style, link))
             if word.is_verbatim:

@@ -14,6 +14,7 @@ MEASURE_TEMPLATE = Path(__file__).with_name("measure.typ")
 OVERLAY_TEMPLATE = Path(__file__).with_name("overlay.typ")
 # More distinct characters without a glyph mean that a whole font is missing.
 MAX_REPLACED_CHARACTER_COUNT = 8
+CACHE_LIFETIME_COMPILATIONS = 11
 
 _MISSING_GLYPH_ERROR = re.compile(r'the text `"(.+?)"` could not be displayed')
 _ESCAPED_CHARACTER = re.compile(r"\\u\{([0-9a-f]+)\}")
@@ -22,6 +23,11 @@ _ESCAPED_CHARACTER = re.compile(r"\\u\{([0-9a-f]+)\}")
 @cache
 def load_fonts() -> typst.Fonts:
     return typst.Fonts()
+
+
+def release_fonts() -> None:
+    """Loaded fonts stay in memory, at about 25 MB for each CJK face."""
+    load_fonts.cache_clear()
 
 
 def measure_paragraphs(inputs: dict[str, str]) -> list[tuple[float, float]]:
@@ -56,6 +62,13 @@ def compile_overlay(inputs: dict[str, str]) -> bytes:
             raise DocumentError(DocumentErrorCode.MISSING_FONT, detail)
         replacements = dict.fromkeys(map(ord, missing_characters), UNREADABLE)
         inputs = inputs | {"content": inputs["content"].translate(replacements)}
+
+
+def release_cache() -> None:
+    """Typst has no call for this, but drops the layouts that recent compilations did not use."""
+    no_fonts = typst.Fonts(include_system_fonts=False, include_embedded_fonts=False)
+    for _ in range(CACHE_LIFETIME_COMPILATIONS):
+        typst.compile(b"", font_paths=no_fonts)
 
 
 def _find_missing_characters(diagnostic: str) -> set[str]:

@@ -8,7 +8,6 @@ from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.text.model import Block, Piece, Span, get_plain_text
 
 LEFT_TO_RIGHT_MARK = "\N{LEFT-TO-RIGHT MARK}"
-RIGHT_TO_LEFT_MARK = "\N{RIGHT-TO-LEFT MARK}"
 
 # Right-to-left text would reverse the groups of a telephone number, a date or "1 000 000".
 _DIGIT_GROUPS = regex.compile(r"(?<![\w+])(?:\+?[0-9]+|\([0-9]+\))(?:[ \-][0-9]+| \([0-9]+\))+")
@@ -24,7 +23,7 @@ def resolve_direction(
         mark = Span(LEFT_TO_RIGHT_MARK, block.style)
         is_code = block.style.family is FontFamily.MONO
         return [mark, *pieces, mark], not (is_code or block.is_anchored)
-    marked = [part for piece in pieces for part in _mark_piece(piece, block)]
+    marked = [_mark_digit_groups(piece) for piece in pieces]
     if block.is_right_to_left or not block.is_anchored:
         return marked, True
     start = Span("\N{RIGHT-TO-LEFT ISOLATE}", block.style)
@@ -32,8 +31,7 @@ def resolve_direction(
     return [start, *marked, end], False
 
 
-def _mark_piece(piece: Piece, block: Block) -> list[Piece]:
-    if isinstance(piece, Span):
-        return [piece._replace(text=_DIGIT_GROUPS.sub(rf"{LEFT_TO_RIGHT_MARK}\g<0>", piece.text))]
-    mark = Span(RIGHT_TO_LEFT_MARK, block.style)
-    return [mark, piece, mark]
+def _mark_digit_groups(piece: Piece) -> Piece:
+    if not isinstance(piece, Span):
+        return piece
+    return piece._replace(text=_DIGIT_GROUPS.sub(rf"{LEFT_TO_RIGHT_MARK}\g<0>", piece.text))

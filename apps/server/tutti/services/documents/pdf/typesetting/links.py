@@ -5,7 +5,7 @@ from collections.abc import Mapping, Sequence
 from pikepdf import Array, Object, Pdf
 
 from tutti.services.documents.pdf.geometry import Box
-from tutti.services.documents.pdf.objects import copy_without, get_array
+from tutti.services.documents.pdf.objects import copy_dictionary, get_array
 from tutti.services.documents.pdf.text.model import Link
 
 
@@ -33,6 +33,6 @@ class LinkMover:
             self._page.Annots = Array(annotations)
 
     def _copy_annotation(self, index: int, box: Box) -> Object:
-        annotation = copy_without(self._source_annotations[index], ("/QuadPoints",))
+        annotation = copy_dictionary(self._source_annotations[index], ("/QuadPoints",))
         annotation.Rect = Array([round(coordinate, 2) for coordinate in box])
         return self._pdf.make_indirect(annotation)

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from tutti.services.documents.pdf.extraction.words import ASCENT, DESCENT
 from tutti.services.documents.pdf.layout.model import Alignment
-from tutti.services.documents.pdf.text.model import Block, Piece, Snippet
+from tutti.services.documents.pdf.text.model import Block, Piece, Snippet, get_plain_text
 from tutti.services.documents.pdf.typesetting.typefaces import Typeface
 
 LINE_HEIGHT = ASCENT + DESCENT
@@ -31,6 +31,7 @@ class TargetParagraph:
     is_right_to_left: bool
     text_width: float = 0
     word_width: float = 0
+    is_width_measured: bool = True
     line_counts_by_step: dict[int, int] = field(default_factory=dict)
     top: float = 0
     line_pitch: float = LINE_HEIGHT
@@ -52,6 +53,7 @@ class TargetParagraph:
             min(block.line_pitch, TIGHT_LINE_PITCH),
             (max(snippet_heights, default=0) / block.style.size + TIGHT_LINE_PITCH) / 2,
         )
+        self.character_count = len(get_plain_text(self.pieces))
         self.shrink_step = self.required_step = 0
         self.size_scale = self.width_scale = 1.0
         self.font_size = block.style.size
@@ -74,7 +76,7 @@ class TargetParagraph:
         return indent + unscaled_width * self.size_scale * self.width_scale
 
     def fits_one_line(self) -> bool:
-        return self.get_line_width(self.text_width) <= self.max_width
+        return self.is_width_measured and self.get_line_width(self.text_width) <= self.max_width
 
     def count_lines(self) -> int:
         """Return the measured line count at the current step, or else an estimate."""
@@ -85,7 +87,7 @@ class TargetParagraph:
         width = max(self.max_width - self.hanging_indent, self.font_size)
         waste = min(EXPECTED_LINE_WASTE * self.font_size, MAX_LINE_WASTE_SHARE * width)
         text_length = self.get_line_width(self.text_width) - self.hanging_indent
-        return math.ceil((text_length - waste) / (width - waste))
+        return max(1, math.ceil((text_length - waste) / (width - waste)))
 
     def get_tight_pitch(self) -> float:
         tightened = self.block.line_pitch * (1 - PITCH_TIGHTENING * (1 - self.size_scale))

@@ -8,24 +8,22 @@ from pikepdf import Array, Page, Pdf
 
 from tutti.services.documents.pdf.geometry import Box, Matrix, format_numbers, get_reading_matrix
 from tutti.services.documents.pdf.objects import (
-    copy_without,
+    copy_dictionary,
     get_array,
     get_dictionary,
     get_numbers,
 )
 from tutti.services.documents.pdf.removal import OVERLAY_NAME
 from tutti.services.documents.pdf.text.model import Link, PageText, Snippet
+from tutti.services.documents.pdf.typesetting.compiler import release_fonts
 from tutti.services.documents.pdf.typesetting.links import LinkMover
 from tutti.services.documents.pdf.typesetting.paragraph import TargetParagraph
+from tutti.services.documents.pdf.typesetting.selection import improve_selection
 from tutti.services.documents.pdf.typesetting.template_input import PAGE_SIZE, TRACKING_URL_PREFIX
-from tutti.services.documents.pdf.typesetting.typefaces import Typeface
 from tutti.services.documents.pdf.typesetting.typesetter import Overlay, Typesetter
 
-# Typst caches its recent compilations, so smaller ones bound the memory.
+# Bounds the memory. Each compilation embeds its own font subsets, so fewer pages cost file size.
 PAGES_PER_COMPILATION = 20
-# In ems.
-SELECTION_MARGIN = 0.1
-SELECTION_ASCENT_SHARE = 0.75
 
 _OVERLAY_TO_PAGE = Matrix(f=-PAGE_SIZE)
 
@@ -44,14 +42,16 @@ class Stamper:
             pages = self._pages[start : start + PAGES_PER_COMPILATION]
             overlay = typesetter.typeset_pages(pages)
             with Pdf.open(io.BytesIO(overlay.data)) as overlay_pdf:
+                improve_selection(overlay_pdf, typesetter.typeface, has_marks=overlay.has_marks)
                 for page, overlay_page in zip(pages, overlay_pdf.pages, strict=True):
-                    _fit_selection_height(overlay_page, typesetter.typeface)
                     self._stamp_page(page, overlay_page, overlay)
+        if typesetter.typeface.has_large_fonts:
+            release_fonts()
 
     def _stamp_page(self, page: PageText, overlay_page: Page, overlay: Overlay) -> None:
         form = self._template.copy_foreign(overlay_page.as_form_xobject())
-        resources = copy_without(form.Resources, ())
-        resources.Font = copy_without(get_dictionary(resources, "/Font"), ())
+        resources = copy_dictionary(form.Resources)
+        resources.Font = copy_dictionary(get_dictionary(resources, "/Font"))
         drawings = [page.scan_covers, _transform_content(form.read_bytes(), _OVERLAY_TO_PAGE)]
         link_boxes: defaultdict[Link, list[Box]] = defaultdict(list)
         for annotation in get_array(overlay_page.obj, "/Annots"):
@@ -69,15 +69,6 @@ class Stamper:
         form.Resources, form.BBox = resources, Array(page.box)
         self._page_objects[page.page_index].Resources.XObject[OVERLAY_NAME] = form
         self._link_movers[page.page_index].move_links(link_boxes)
-
-
-def _fit_selection_height(overlay_page: Page, typeface: Typeface) -> None:
-    """Viewers select text by a font's declared height. Noto's is up to 2.1 ems, or two lines."""
-    height = 1000 * (typeface.min_line_pitch + SELECTION_MARGIN)
-    for _, font in get_dictionary(overlay_page.Resources, "/Font").items():
-        for descendant in get_array(font, "/DescendantFonts"):
-            descendant.FontDescriptor.Ascent = round(height * SELECTION_ASCENT_SHARE)
-            descendant.FontDescriptor.Descent = round(height * (SELECTION_ASCENT_SHARE - 1))
 
 
 def _transform_content(content: bytes, matrix: Matrix) -> bytes:

@@ -30,6 +30,10 @@ class Typeface:
     min_width_scale: float = 0.92
     is_justifiable: bool = True
 
+    @property
+    def has_large_fonts(self) -> bool:
+        return "CJK" in self.sans
+
     def get_font_names(self, family: FontFamily) -> list[str]:
         if self is _EUROPEAN:
             return [*_BASE_FONTS[family], *_SYMBOL_FONTS]
@@ -53,7 +57,7 @@ _TYPEFACES = {
     "Arab": Typeface("Noto Sans Arabic", "Noto Naskh Arabic", 1.3),
     "Armn": _pair_noto_fonts("Armenian", 1.1),
     "Beng": _pair_noto_fonts("Bengali", 1.3),
-    "Cans": Typeface("Noto Sans Canadian Aboriginal", "Noto Sans Canadian Aboriginal", 1.15),
+    "Cans": Typeface("Noto Sans CanAborig", "Noto Sans CanAborig", 1.15),
     "Deva": _pair_noto_fonts("Devanagari", 1.3),
     "Ethi": _pair_noto_fonts("Ethiopic", 1.15),
     "Geor": _pair_noto_fonts("Georgian", 1.15),
@@ -68,7 +72,7 @@ _TYPEFACES = {
     "Kore": _pair_noto_fonts("CJK KR", 1.2),
     "Laoo": _pair_noto_fonts("Lao", 1.35, is_justifiable=False),
     "Mlym": _pair_noto_fonts("Malayalam", 1.3),
-    "Mtei": Typeface("Noto Sans Meetei Mayek", "Noto Sans Meetei Mayek", 1.3),
+    "Mtei": Typeface("Noto Sans MeeteiMayek", "Noto Sans MeeteiMayek", 1.3),
     "Mymr": _pair_noto_fonts("Myanmar", 1.65, is_justifiable=False),
     "Orya": Typeface("Noto Sans Oriya", "Noto Sans Oriya", 1.4),
     "Sinh": _pair_noto_fonts("Sinhala", 1.3),

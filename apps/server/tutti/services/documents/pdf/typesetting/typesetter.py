@@ -1,5 +1,6 @@
 """Measures, fits and draws the translated text of some pages."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 
@@ -7,6 +8,7 @@ import regex
 
 from tutti.core.languages import Language
 from tutti.services.documents.pdf.characters import UNSPACED
+from tutti.services.documents.pdf.extraction.words import Style
 from tutti.services.documents.pdf.text.model import (
     Block,
     PageText,
@@ -23,7 +25,13 @@ from tutti.services.documents.pdf.typesetting.typefaces import select_typeface
 # No word is wider than this many ems for each of its characters.
 MAX_CHARACTER_WIDTH = 1.0
 MEASURED_WORD_COUNT = 2
+# The width of a longer paragraph only seeds an estimate, so it is extrapolated from a few others.
+MIN_EXTRAPOLATED_LINE_COUNT = 3
+SAMPLE_COUNT_PER_STYLE = 6
+# Typst's cache takes about a kilobyte for each character.
+MAX_CACHED_CHARACTER_COUNT = 20_000
 
+_COMBINING_MARK = regex.compile(r"\p{M}")
 _UNBREAKABLE_TEXT = regex.compile(rf"[[^ /\-\u200b]--{UNSPACED.pattern}]+[/\-]?", regex.V1)
 
 
@@ -32,6 +40,7 @@ class Overlay(NamedTuple):
 
     data: bytes
     tracked_pieces: Sequence[tuple[Piece, TargetParagraph]]
+    has_marks: bool
 
 
 class Typesetter:
@@ -44,7 +53,8 @@ class Typesetter:
         stacks_by_page = [self._create_stacks(page) for page in pages]
         stacks = [stack for page_stacks in stacks_by_page for stack in page_stacks]
         paragraphs = [paragraph for stack in stacks for paragraph in stack.paragraphs]
-        self._measure_widths(paragraphs)
+        self._measure_text_widths(paragraphs)
+        self._measure_word_widths(paragraphs)
         for stack in stacks:
             fitting.fit_widths(stack)
         # Fitting works from estimated line counts, and is repeated until all of them are measured.
@@ -57,7 +67,10 @@ class Typesetter:
             self._measure_line_counts(unmeasured)
         for stack in stacks:
             fitting.position_paragraphs(stack)
-        return self._draw_pages(stacks_by_page)
+        overlay = self._draw_pages(stacks_by_page)
+        if sum(paragraph.character_count for paragraph in paragraphs) > MAX_CACHED_CHARACTER_COUNT:
+            compiler.release_cache()
+        return overlay
 
     def _create_stacks(self, page: PageText) -> list[fitting.TargetStack]:
         return [
@@ -69,10 +82,25 @@ class Typesetter:
         pieces, is_right_to_left = resolve_direction(self._translations[block], block, self._target)
         return TargetParagraph(block, pieces, self.typeface, is_right_to_left)
 
-    def _measure_widths(self, paragraphs: Sequence[TargetParagraph]) -> None:
-        widths = self._measure_lines([(paragraph.pieces, paragraph) for paragraph in paragraphs])
-        for paragraph, width in zip(paragraphs, widths, strict=True):
+    def _measure_text_widths(self, paragraphs: Sequence[TargetParagraph]) -> None:
+        samples: defaultdict[Style, list[TargetParagraph]] = defaultdict(list)
+        for paragraph in paragraphs:
+            if len(paragraph.block.lines) >= MIN_EXTRAPOLATED_LINE_COUNT and paragraph.pieces:
+                style_samples = samples[paragraph.block.style]
+                paragraph.is_width_measured = len(style_samples) < SAMPLE_COUNT_PER_STYLE
+                if paragraph.is_width_measured:
+                    style_samples.append(paragraph)
+        lines = [
+            (paragraph.pieces, paragraph) for paragraph in paragraphs if paragraph.is_width_measured
+        ]
+        for (_, paragraph), width in zip(lines, self._measure_lines(lines), strict=True):
             paragraph.text_width = width
+        for paragraph in paragraphs:
+            if not paragraph.is_width_measured:
+                character_width = _get_character_width(samples[paragraph.block.style])
+                paragraph.text_width = paragraph.character_count * character_width
+
+    def _measure_word_widths(self, paragraphs: Sequence[TargetParagraph]) -> None:
         words = [
             ([word], paragraph)
             for paragraph in paragraphs
@@ -108,8 +136,13 @@ class Typesetter:
             ]
             for stacks in stacks_by_page
         ]
-        data = compiler.compile_overlay(template_input.serialize_content(content))
-        return Overlay(data, template_input.tracked_pieces)
+        inputs = template_input.serialize_content(content)
+        has_marks = bool(_COMBINING_MARK.search(inputs["content"]))
+        return Overlay(compiler.compile_overlay(inputs), template_input.tracked_pieces, has_marks)
+
+
+def _get_character_width(samples: Sequence[TargetParagraph]) -> float:
+    return sum(item.text_width for item in samples) / sum(item.character_count for item in samples)
 
 
 def _needs_line_count(paragraph: TargetParagraph) -> bool:
