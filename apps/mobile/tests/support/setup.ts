@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
@@ -14,6 +15,19 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./ModalMock'));
 jest.mock('zustand', () => jest.requireActual('./zustandMock'));
+
+// Drawing the icons' paths is a large part of every render.
+jest.mock('react-native-svg', () => {
+  const names = ['Svg', 'Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
+  const components = Object.fromEntries(names.map((name) => [name, name]));
+  return { __esModule: true, default: 'Svg', ...components };
+});
+
+// Reanimated warns about a scroll view without a native tag.
+ScrollView.prototype.getScrollableNode = () => 1;
+
+// React captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
 // These library components set their own state from timers, which no test can wrap in act().
 const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];

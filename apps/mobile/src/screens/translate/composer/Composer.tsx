@@ -44,7 +44,12 @@ export function Composer({ onOpenOptions }: { onOpenOptions: () => void }) {
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  selectors: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  selectors: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    marginHorizontal: -2,
+  },
   source: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   status: { flexGrow: 1, flexShrink: 1 },
   actions: { marginLeft: 'auto', alignSelf: 'flex-end' },

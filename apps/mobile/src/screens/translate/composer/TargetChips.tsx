@@ -63,7 +63,7 @@ export function TargetChips() {
       >
         <Sortable.Grid
           rows={1}
-          rowHeight={MIN_TOUCH_SIZE + typography.label.lineHeight * Math.max(0, fontScale - 1)}
+          rowHeight={Math.max(MIN_TOUCH_SIZE, typography.label.lineHeight * fontScale + spacing.md)}
           columnGap={CHIP_GAP}
           data={targetLangs}
           renderItem={({ item }) => <TargetChip code={item} onPress={openPicker} />}

@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     flexGrow: 1,
     gap: 3,
+    marginRight: -spacing.xs,
   },
   toggleLabel: { flexShrink: 1 },
 });
