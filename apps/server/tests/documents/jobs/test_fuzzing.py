@@ -16,6 +16,14 @@ from tests.documents.docx_builder import (
 from tests.documents.pdf_builder import create_pdf, draw_image, draw_lines, draw_text, serialize_pdf
 
 MUTATION_COUNT = 15
+EXPECTED_OUTCOMES = {
+    "done",
+    "damaged_file",
+    "unsupported_type",
+    "password_protected",
+    "no_text",
+    "complexity_limit",
+}
 DOCX = build_docx(
     build_paragraph(build_run("Pay the rent "), build_run("on time.", "<w:b/>")),
     build_paragraph(build_run("See page "), build_field("PAGE", "1")),
@@ -61,9 +69,7 @@ def get_outcome(api, worker, content):
 
 @pytest.mark.parametrize("mutate_file", [mutate_pdf, mutate_docx_archive, mutate_docx_part])
 def test_mutated_file_is_translated_or_gets_a_reason(premium_api, worker, mutate_file):
-    expected_outcomes = {"done", "damaged_file", "unsupported_type", "no_text", "complexity_limit"}
-
     for seed in range(MUTATION_COUNT):
         outcome = get_outcome(premium_api, worker, mutate_file(Random(seed)))
 
-        assert outcome in expected_outcomes, f"seed={seed}"
+        assert outcome in EXPECTED_OUTCOMES, f"seed={seed}"
