@@ -124,5 +124,6 @@ test('history during the first sync', async ({ page, api }) => {
   await page.route('**/sync/*', () => {});
   await signIn(page, api, createEmailAddress());
   await openTab(page, 'History');
+  await expect(page.getByText('Signed in as')).toBeHidden();
   await captureScreen(page, 'history-loading');
 });

@@ -45,6 +45,17 @@ export function eraseOwnerData(database: Database, ownerId: string): Promise<voi
   });
 }
 
+/** Keeps only what the server lacks. The owner's next sync downloads the rest again. */
+export function eraseSyncedData(database: Database, ownerId: string): Promise<void> {
+  return runInTransaction(database, async () => {
+    await database.runAsync('DELETE FROM sync_state WHERE owner_id = ?', [ownerId]);
+    for (const table of RECORD_TABLES) {
+      const sql = `DELETE FROM ${table} WHERE owner_id = ? AND sync_status = 'synced'`;
+      await database.runAsync(sql, [ownerId]);
+    }
+  });
+}
+
 export function eraseAllData(database: Database): Promise<void> {
   return runInTransaction(database, async () => {
     for (const table of OWNED_TABLES) await database.runAsync(`DELETE FROM ${table}`, []);

@@ -80,19 +80,25 @@ export function applyServerChange(
   return runInTransaction(database, () => upsertServerChanges(database, ownerId, [change]));
 }
 
+/** Marks the pushed versions as synced or rejected, and stores the server's newer versions. */
 export function applyPushResult(
   database: Database,
   ownerId: string,
-  pushedChanges: PendingChange[],
+  batch: { kind: RecordKind; pendingChanges: PendingChange[] },
   result: SyncPushResult,
 ): Promise<RecordKind[]> {
+  const rows = batch.pendingChanges.map(({ change: { id }, editCount }) => [
+    id,
+    editCount,
+    result.rejectedIds.includes(id) ? 'rejected' : 'synced',
+  ]);
   return runInTransaction(database, async () => {
-    for (const { change, editCount } of pushedChanges) {
-      await database.runAsync(
-        `UPDATE ${TABLE_NAMES[change.kind]} SET sync_status = ? WHERE id = ? AND edit_count = ?`,
-        [result.rejectedIds.includes(change.id) ? 'rejected' : 'synced', change.id, editCount],
-      );
-    }
+    await database.runAsync(
+      `WITH pushed (id, edit_count, sync_status) AS (VALUES ${rows.map(() => '(?, ?, ?)').join()})
+       UPDATE ${TABLE_NAMES[batch.kind]} AS record SET sync_status = pushed.sync_status
+       FROM pushed WHERE record.id = pushed.id AND record.edit_count = pushed.edit_count`,
+      rows.flat(),
+    );
     return upsertServerChanges(database, ownerId, result.newerChanges);
   });
 }

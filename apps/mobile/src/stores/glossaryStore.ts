@@ -2,8 +2,8 @@ import { create } from 'zustand';
 
 import { inputLimits } from '../api/generated/catalog';
 import type { GlossaryTerm } from '../api/types';
+import { findCandidateTerms, foldForMatching, type FoldedTerm } from '../utils/glossaryMatching';
 import { createId } from '../utils/ids';
-import { foldForSearch } from '../utils/searchFolding';
 import {
   deleteLocalRecord,
   listLocalRecords,
@@ -11,11 +11,7 @@ import {
   type UndoDeletion,
 } from './localRecords';
 
-export interface GlossaryEntry extends GlossaryTerm {
-  id: string;
-  /** `term` without case and accents. */
-  foldedTerm: string;
-}
+export type GlossaryEntry = FoldedTerm & { id: string };
 
 interface GlossaryState {
   /** Sorted by term. */
@@ -23,12 +19,8 @@ interface GlossaryState {
   /** Creates a term, or replaces the one with `termId`. */
   saveTerm: (term: GlossaryTerm, termId?: string) => Promise<void>;
   deleteTerm: (termId: string) => Promise<UndoDeletion>;
-  /** Returns the terms that may occur in `text`. Exact matching is the server's. */
+  /** Returns the terms to send with a job for `text`. */
   findTermsInText: (text: string) => GlossaryTerm[];
-}
-
-function foldForMatching(text: string): string {
-  return foldForSearch(text).replace(/\s+/g, ' ');
 }
 
 export const useGlossaryStore = create<GlossaryState>()((_set, get) => ({
@@ -36,13 +28,8 @@ export const useGlossaryStore = create<GlossaryState>()((_set, get) => ({
   saveTerm: (term, termId = createId()) => saveLocalRecord('glossary_term', termId, term),
   deleteTerm: (termId) => deleteLocalRecord('glossary_term', termId),
 
-  findTermsInText(text) {
-    const foldedText = foldForMatching(text);
-    return get()
-      .terms.filter(({ foldedTerm }) => foldedText.includes(foldedTerm))
-      .slice(0, inputLimits.maxGlossaryTermCount)
-      .map(({ term, translations }) => ({ term, translations }));
-  },
+  findTermsInText: (text) =>
+    findCandidateTerms(get().terms, text).slice(0, inputLimits.maxGlossaryTermCount),
 }));
 
 export async function loadGlossary(): Promise<void> {

@@ -4,7 +4,7 @@ import type { Credentials } from '../api/client';
 import type { ApiError } from '../api/errors';
 import type { Account, SignInResult } from '../api/types';
 import { getDatabase } from '../database/connection';
-import { eraseAllData, eraseOwnerData } from '../database/ownerRepository';
+import { eraseAllData, eraseOwnerData, eraseSyncedData } from '../database/ownerRepository';
 import { GUEST_OWNER_ID, RECORD_KINDS } from '../database/records';
 import { getServices } from '../services/registry';
 import { createId } from '../utils/ids';
@@ -87,12 +87,15 @@ export const useSessionStore = create<SessionState>()((set, get) => ({
   clearCount: 0,
 
   async startSession(result) {
-    const isAccountSwitch = ![GUEST_OWNER_ID, result.user.id].includes(getOwnerId());
+    const previousOwnerId = getOwnerId();
     applySession(result);
     set({ signOutReason: null });
-    if (isAccountSwitch) announceDataCleared();
-    await reloadStores(RECORD_KINDS);
-    await persistSession();
+    if (previousOwnerId === GUEST_OWNER_ID || previousOwnerId === result.user.id) {
+      await Promise.all([persistSession(), reloadStores(RECORD_KINDS)]);
+    } else {
+      // The previous account's unsynced changes stay hidden until it signs in again.
+      await clearUserData(() => eraseSyncedData(getDatabase(), previousOwnerId));
+    }
   },
 
   async endSession() {

@@ -58,12 +58,12 @@ async function pushBatch(context: SyncContext, changes: SyncChange[]): Promise<S
 async function pushPendingChanges(context: SyncContext, kind: RecordKind): Promise<void> {
   const { database, ownerId, signal } = context;
   for (;;) {
-    const batch = await listPendingChanges(database, kind, ownerId, BATCH_LIMITS);
-    if (batch.length === 0) return;
-    const changes = batch.map(({ change }) => change);
+    const pendingChanges = await listPendingChanges(database, kind, ownerId, BATCH_LIMITS);
+    if (pendingChanges.length === 0) return;
+    const changes = pendingChanges.map(({ change }) => change);
     const result = await pushBatch(context, changes);
     throwIfAborted(signal);
-    const changedKinds = await applyPushResult(database, ownerId, batch, result);
+    const changedKinds = await applyPushResult(database, ownerId, { kind, pendingChanges }, result);
     await context.onRecordsChanged?.(changedKinds);
   }
 }

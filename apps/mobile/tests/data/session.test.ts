@@ -50,6 +50,16 @@ describe('session', () => {
     expect(await getVisibleTexts()).toHaveLength(3);
   });
 
+  test('an account switch keeps only the previous account’s unsynced records', async () => {
+    const { network } = await startDataLayer(ana);
+    await saveOneOfEachKind('Synced');
+    network.setConnected(false);
+    await saveOneOfEachKind('Unsynced');
+    await signIn(ben);
+    await signIn(ana);
+    expect(await getVisibleTexts()).toEqual(['Unsynced', 'Unsynced', 'Unsynced']);
+  });
+
   test('data deletion keeps the user signed in', async () => {
     await startDataLayer(ana);
     await useSessionStore.getState().eraseLocalData();

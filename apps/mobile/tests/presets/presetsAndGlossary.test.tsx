@@ -156,6 +156,13 @@ describe('glossary', () => {
     expect(screen.queryByText('Kept as it is')).toBeNull();
   });
 
+  test('a search without a match starts a new term', async () => {
+    await openGlossary([TUTTI]);
+    typeText('Search terms', 'gate');
+    await pressButton('Add a term');
+    expect(screen.getByLabelText('Word or phrase')).toHaveDisplayValue('gate');
+  });
+
   test('the Delete accessibility action removes a term', async () => {
     await openGlossary([TUTTI, STATION]);
     const row = screen.getByRole('button', { name: /^main station/ });
@@ -182,7 +189,7 @@ describe('glossary', () => {
       { translations: { es: 'Enter a translation, or remove this language.' } },
     ],
   ])('form %# has the expected errors', (fields, expected) => {
-    expect(validateTermForm({ ...createTermForm(), ...fields }, [TUTTI])).toEqual(expected);
+    expect(validateTermForm({ ...createTermForm({}), ...fields }, [TUTTI])).toEqual(expected);
   });
 
   test('a full glossary takes no new term', () => {

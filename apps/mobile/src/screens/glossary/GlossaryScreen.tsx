@@ -70,13 +70,20 @@ export function GlossaryScreen() {
         </View>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          hue="grey"
-          title="No matching terms"
-          message="Check the spelling, or add it as a new term."
-          action={{ label: 'Add a term', onPress: addTerm }}
-        />
+        // The wrapper keeps the message at the top, clear of the keyboard.
+        <View>
+          <EmptyState
+            icon={SearchX}
+            hue="grey"
+            title="No matching terms"
+            message="Check the spelling, or add it as a new term."
+            action={{
+              label: 'Add a term',
+              onPress: () =>
+                navigation.navigate('GlossaryTerm', { initialTerm: searchText.trim() }),
+            }}
+          />
+        </View>
       }
       initialNumToRender={15}
       windowSize={7}

@@ -15,14 +15,15 @@ import { TranslationFields } from './TranslationFields';
 
 const RULES = [
   { isKeptAsIs: true, title: 'Keep as it is', subtitle: 'For names and brands' },
-  { isKeptAsIs: false, title: 'Translate it my way', subtitle: 'Your own wording per language' },
+  { isKeptAsIs: false, title: 'Translate it my way', subtitle: 'Set it for each language' },
 ];
 
 export function GlossaryTermScreen({ route }: ScreenProps<'GlossaryTerm'>) {
   const { terms, saveTerm, deleteTerm } = useGlossaryStore();
   // A change that sync brings during editing must not reset the form.
   const [original] = useState(() => terms.find(({ id }) => id === route.params?.termId));
-  const [form, setForm] = useState(() => createTermForm(original));
+  const initialForm = createTermForm(original ?? { term: route.params?.initialTerm });
+  const [form, setForm] = useState(initialForm);
   const [showsErrors, setShowsErrors] = useState(false);
 
   const otherTerms = terms.filter(({ id }) => id !== original?.id);
@@ -38,7 +39,7 @@ export function GlossaryTermScreen({ route }: ScreenProps<'GlossaryTerm'>) {
   return (
     <EditorScreen
       title={original ? 'Edit term' : 'New term'}
-      hasChanges={JSON.stringify(form) !== JSON.stringify(createTermForm(original))}
+      hasChanges={JSON.stringify(form) !== JSON.stringify(initialForm)}
       onSave={submitTerm}
       deleteAction={
         original && {

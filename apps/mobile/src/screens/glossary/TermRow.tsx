@@ -7,10 +7,11 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useGlossaryStore, type GlossaryEntry } from '../../stores/glossaryStore';
 import { offerUndo } from '../../stores/undoableDeletion';
 import { createThemedStyles, radius } from '../../theme';
+import { formatCount } from '../../utils/formatting';
 import { getLanguageName } from '../../utils/languages';
 import { RuleTile } from './RuleTile';
 
-const MAX_LISTED_TRANSLATION_COUNT = 2;
+const MAX_LISTED_TRANSLATION_COUNT = 3;
 
 interface TermRowProps {
   entry: GlossaryEntry;
@@ -19,11 +20,12 @@ interface TermRowProps {
 }
 
 function describeTranslations(translations: [string, string][]): string {
-  const parts = translations
+  const lines = translations
     .slice(0, MAX_LISTED_TRANSLATION_COUNT)
     .map(([code, text]) => `${getLanguageName(code)}: ${text}`);
-  const remainingCount = translations.length - parts.length;
-  return parts.join(' · ') + (remainingCount > 0 ? ` and ${remainingCount} more` : '');
+  const remainingCount = translations.length - lines.length;
+  if (remainingCount > 0) lines.push(`and ${formatCount(remainingCount, 'more language')}`);
+  return lines.join('\n');
 }
 
 export const TermRow = memo(function TermRow({ entry, isFirst, isLast }: TermRowProps) {

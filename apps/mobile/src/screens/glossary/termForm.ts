@@ -14,8 +14,7 @@ export interface TermErrors {
   translations?: Record<string, string | undefined>;
 }
 
-export function createTermForm(original?: GlossaryTerm): TermForm {
-  const { term = '', translations = {} } = original ?? {};
+export function createTermForm({ term = '', translations = {} }: Partial<GlossaryTerm>): TermForm {
   return { term, translations, isKeptAsIs: Object.keys(translations).length === 0 };
 }
 

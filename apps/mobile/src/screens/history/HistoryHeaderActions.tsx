@@ -22,13 +22,13 @@ const EXPORT_FORMATS = [
     csvFormat: 'spreadsheet',
     icon: Table,
     title: 'Spreadsheet',
-    subtitle: 'CSV for Excel, Numbers or Google Sheets',
+    subtitle: 'A CSV file for Excel or Sheets',
   },
   {
     csvFormat: 'anki',
     icon: Layers,
     title: 'Flashcards',
-    subtitle: 'CSV for Anki, one card per language',
+    subtitle: 'A CSV file for Anki',
   },
 ] as const;
 

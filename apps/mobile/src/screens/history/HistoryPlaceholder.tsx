@@ -53,7 +53,12 @@ export function HistoryPlaceholder({ filter, hasFailed, onRetry }: HistoryPlaceh
     const message = filter.favouritesOnly
       ? 'Try another word, or choose All to search beyond your favourites.'
       : 'Try another word, from the text or from any of its translations.';
-    return <EmptyState icon={SearchX} hue="grey" title="No matches" message={message} />;
+    // The wrapper keeps the message at the top, clear of the keyboard.
+    return (
+      <View>
+        <EmptyState icon={SearchX} hue="grey" title="No matches" message={message} />
+      </View>
+    );
   }
   if (filter.favouritesOnly) {
     return (

@@ -6,6 +6,7 @@ import type { TranslationJob } from '../../api/types';
 import { useScreenPadding } from '../../components/ScrollScreen';
 import type { HistoryEntry } from '../../stores/historyStore';
 import { onUserDataCleared } from '../../stores/sessionStore';
+import { useSyncStore } from '../../stores/syncStore';
 import { spacing } from '../../theme';
 import { EntryMenu } from './EntryMenu';
 import { HistoryCard } from './HistoryCard';
@@ -19,7 +20,19 @@ import { useHistorySummary } from './useHistorySummary';
 
 const NO_FILTER: HistoryFilter = { searchText: '', favouritesOnly: false };
 
+function usePullToSync() {
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function onRefresh(): Promise<void> {
+    setRefreshing(true);
+    await useSyncStore.getState().syncNow();
+    setRefreshing(false);
+  }
+  return { refreshing, onRefresh };
+}
+
 export function HistoryScreen() {
+  const refreshProps = usePullToSync();
   const padding = useScreenPadding();
   const listRef = useRef<FlatList<HistoryEntry>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
@@ -61,6 +74,7 @@ export function HistoryScreen() {
         ListEmptyComponent={
           <HistoryPlaceholder filter={list?.filter} hasFailed={hasFailed} onRetry={reloadEntries} />
         }
+        {...refreshProps}
         onEndReached={loadNextPage}
         windowSize={7}
         automaticallyAdjustKeyboardInsets
