@@ -9,6 +9,7 @@ from tutti.core.clock import get_utc_now
 from tutti.models.tokens import SessionToken, SignInToken
 from tutti.models.usage import JobCharge, UsageCounter
 from tutti.services import retention
+from tutti.services.usage import add_usage, get_current_month
 
 STORED_WORDS = ["station", "Holiday", "Acme"]
 
@@ -103,3 +104,22 @@ def test_cleanup_removes_only_expired_rows(database, monkeypatch, age_days, row_
         retention.delete_expired_rows(session)
 
         assert [len(session.exec(select(model)).all()) for model in models] == [row_count] * 4
+
+
+def test_cleanup_removes_a_counter_written_after_the_account_deletion(client, database, user):
+    client.delete("/account", headers=user.headers)
+
+    with database.begin_transaction() as session:
+        add_usage(session, user.id, get_current_month(), chars=1)
+        retention.delete_expired_rows(session)
+
+    assert user.id not in dump_database(database)
+
+
+def test_cleanup_keeps_the_counter_of_a_guest(client, database):
+    post_translation(client, sourceText="Hello")
+
+    with database.begin_transaction() as session:
+        retention.delete_expired_rows(session)
+
+    assert get_usage(client)["chars"] == 5
