@@ -23,6 +23,9 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: 2,
+  // A worker slows down as the module registries of finished test files fill its heap.
+  workerIdleMemoryLimit: '700MB',
   // The first test of a file also transforms the modules that React Native loads lazily.
   testTimeout: 60_000,
 };

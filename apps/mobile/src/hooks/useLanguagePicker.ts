@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import {
   useLanguagePickerStore,
@@ -14,6 +16,7 @@ interface LanguagePicker {
 export function useLanguagePicker(): LanguagePicker {
   const navigation = useAppNavigation();
   function openPicker(request: SingleLanguageRequest | MultipleLanguagesRequest): void {
+    Keyboard.dismiss();
     useLanguagePickerStore.setState({ request });
     navigation.navigate('LanguagePicker');
   }

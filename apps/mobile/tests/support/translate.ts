@@ -22,7 +22,7 @@ export function setInput(changes: Partial<ComposerInput>) {
 }
 
 /** Without overrides, each translation is "<code>: <source text>". */
-export function buildResponse(request: TranslateRequest, overrides: JobOverrides = {}) {
+function buildResponse(request: TranslateRequest, overrides: JobOverrides = {}) {
   const { jobId, glossary, ...input } = request;
   const translations = Object.fromEntries(
     input.targetLangs.map((code) => [code, `${code}: ${input.sourceText}`]),
