@@ -94,6 +94,12 @@ def test_shadowed_text_is_read_once(read_segments):
     assert read_segments(build_pdf(content)) == ["Grand opening"]
 
 
+def test_overprinted_text_is_bold(translate_pdf):
+    content = "".join(draw_text("Total", x=x) for x in (72, 72.2, 72.4))
+
+    assert "Bold" in translate_pdf(build_pdf(content), ["Summe"]).find_style("Summe").font_name
+
+
 def test_actual_text_replaces_its_glyphs(read_segments):
     content = f"/Span <</ActualText (Zucker)>> BDC {draw_text('Zukker')} EMC"
 

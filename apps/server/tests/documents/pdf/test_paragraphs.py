@@ -109,6 +109,12 @@ def test_horizontal_rule_separates_lines(read_segments):
     assert read_segments(build_pdf(content)) == lines
 
 
+def test_shape_behind_a_paragraph_does_not_split_it(read_segments):
+    watermark = "0.9 g 94.4 600 m 230 740 l 230 600 l f 0 g "
+
+    assert read_segments(build_pdf(watermark + draw_lines(PROSE_LINES))) == [PROSE]
+
+
 def test_leader_and_page_number_are_not_sent(read_segments):
     assert read_segments(build_pdf(draw_text("Introduction" + "." * 60 + "7"))) == ["Introduction"]
 

@@ -1,5 +1,6 @@
 """Opens a PDF as a SourceDocument."""
 
+import gc
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
@@ -37,7 +38,7 @@ def open_pdf(path: Path, limits: DocumentLimits) -> Iterator[SourceDocument]:
     with _convert_library_errors():
         pdf = pikepdf.open(path)
     with pdf:
-        with _convert_library_errors():
+        with _convert_library_errors(), _pause_garbage_collection():
             document = _PdfDocument(pdf, path, limits)
         yield document
 
@@ -96,6 +97,16 @@ def _build_segments(pages: Sequence[PageText]) -> list[Segment]:
         Segment(chain, joiner.join_lines([line for block in chain for line in block.lines]))
         for chain in chain_blocks(blocks)
     ]
+
+
+@contextmanager
+def _pause_garbage_collection() -> Iterator[None]:
+    """Reading allocates an object for each glyph but no cycles, so collections only cost time."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 @contextmanager

@@ -26,14 +26,15 @@ class Matrix(NamedTuple):
 
     def multiply(self, other: "Matrix") -> "Matrix":
         """Return the matrix that applies this one, then `other`."""
-        a, b, c, d, e, f = self
+        a1, b1, c1, d1, e1, f1 = self
+        a2, b2, c2, d2, e2, f2 = other
         return Matrix(
-            a * other.a + b * other.c,
-            a * other.b + b * other.d,
-            c * other.a + d * other.c,
-            c * other.b + d * other.d,
-            e * other.a + f * other.c + other.e,
-            e * other.b + f * other.d + other.f,
+            a1 * a2 + b1 * c2,
+            a1 * b2 + b1 * d2,
+            c1 * a2 + d1 * c2,
+            c1 * b2 + d1 * d2,
+            e1 * a2 + f1 * c2 + e2,
+            e1 * b2 + f1 * d2 + f2,
         )
 
     def transform_point(self, x: float, y: float) -> Point:
@@ -65,7 +66,8 @@ class Box(NamedTuple):
         return (self.top + self.bottom) / 2
 
     def expand(self, x: float, y: float) -> "Box":
-        return Box(self.left - x, self.top - y, self.right + x, self.bottom + y)
+        left, top, right, bottom = self
+        return Box(left - x, top - y, right + x, bottom + y)
 
     def overlaps(self, other: "Box") -> bool:
         return (
@@ -172,5 +174,7 @@ class BoxIndex(Generic[Item]):
 
 
 def _get_bands(box: Box) -> range:
-    top, bottom = max(box.top, -MAX_COORDINATE), min(box.bottom, MAX_COORDINATE)
+    _, top, _, bottom = box
+    if bottom - top > MAX_COORDINATE:
+        top, bottom = max(top, -MAX_COORDINATE), min(bottom, MAX_COORDINATE)
     return range(int(top / INDEX_BAND_HEIGHT), int(bottom / INDEX_BAND_HEIGHT) + 1)

@@ -3,6 +3,7 @@
 import copy
 from collections.abc import Collection
 from decimal import Decimal
+from typing import cast
 
 from pikepdf import Array, Dictionary, Name, Object
 
@@ -54,9 +55,9 @@ def get_annotation_boxes(page: Object, subtype: str) -> dict[int, Box]:
     }
 
 
-def copy_dictionary(dictionary: Object, excluded_keys: Collection[str] = ()) -> Object:
+def copy_dictionary(dictionary: Object, excluded_keys: Collection[str] = ()) -> Dictionary:
     """Return a shallow, direct copy."""
-    result = copy.copy(dictionary)
+    result = cast(Dictionary, copy.copy(dictionary))
     delete_keys(result, excluded_keys)
     return result
 

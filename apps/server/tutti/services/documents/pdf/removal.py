@@ -25,8 +25,9 @@ from tutti.services.documents.pdf.objects import copy_dictionary, get_resource
 OVERLAY_NAME = Name("/Translation")
 FIRST_CLIPPING_RENDER_MODE = 4
 
+_REWRITTEN_OPERATORS = {"Tj", "TJ", "'", '"', "Tf", "ET", "Do", "BDC"}
 _CLOSING_OPERATORS = {"BT": "ET", "BMC": "EMC", "BDC": "EMC", "q": "Q"}
-_SOURCE_TEXT_KEYS = ("/ActualText", "/Alt", "/E", "/Lang")
+_SOURCE_TEXT_KEYS = ("/ActualText", "/Alt", "/E")
 
 
 class TextRemover:
@@ -100,7 +101,10 @@ class _StreamRewriter:
                 if not open_counts[operator]:
                     continue
                 open_counts[operator] -= 1
-            result += self._rewrite_instruction(index, operator)
+            if operator in _REWRITTEN_OPERATORS or index in self._stream.paths:
+                result += self._rewrite_instruction(index, operator)
+            else:
+                result.append(self._stream.instructions[index])
         return result + [create_instruction(operator) for operator in open_counts.elements()]
 
     def build_resources(self) -> Object:
@@ -135,7 +139,8 @@ class _StreamRewriter:
 
     def _keep_font(self, instruction: Instruction) -> list[Instruction]:
         name = instruction.operands[0]
-        if (font := get_resource(self._stream.resources, "/Font", name)) is not None:
+        font = get_resource(self._stream.resources, "/Font", name)
+        if isinstance(name, Name) and font is not None:
             self._fonts[name] = font
         return [instruction]
 
@@ -155,7 +160,7 @@ class _StreamRewriter:
             case [tag, operand]:
                 properties = get_resource(self._stream.resources, "/Properties", operand) or operand
                 if isinstance(properties, Dictionary) and any(
-                    key in properties for key in _SOURCE_TEXT_KEYS
+                    properties.get(key) is not None for key in _SOURCE_TEXT_KEYS
                 ):
                     return create_instruction(
                         "BDC", tag, copy_dictionary(properties, _SOURCE_TEXT_KEYS)

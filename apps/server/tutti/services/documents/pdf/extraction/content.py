@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 from enum import Enum, auto
-from typing import NamedTuple
+from typing import NamedTuple, Protocol
 
 from pikepdf import ContentStreamInlineImage, ContentStreamInstruction, Object, Operator
 
@@ -16,14 +16,22 @@ BLACK: Rgb = (0, 0, 0)
 WHITE: Rgb = (255, 255, 255)
 
 
+class ObjectSequence(Protocol):
+    def __len__(self) -> int: ...
+    def __getitem__(self, index: int, /) -> Object: ...
+
+
 def create_instruction(operator: str, *operands: Object | float) -> Instruction:
     return ContentStreamInstruction(operands, Operator(operator))
 
 
 def get_operands(instruction: Instruction) -> list[Object]:
+    return get_elements(instruction.operands)
+
+
+def get_elements(sequence: ObjectSequence) -> list[Object]:
     # Indexing is several times faster than pikepdf's iterator, which ends with a C++ exception.
-    operands = instruction.operands
-    return [operands[index] for index in range(len(operands))]
+    return [*map(sequence.__getitem__, range(len(sequence)))]
 
 
 def get_color_distance(first: Rgb, second: Rgb) -> int:
@@ -80,6 +88,8 @@ class Glyph:
     right: float = 0
     baseline: float = 0
     scale: float = 0
+    # Copies drawn almost in place, to imitate bold.
+    overprints: tuple["Glyph", ...] = ()
     is_removed: bool = False
 
 

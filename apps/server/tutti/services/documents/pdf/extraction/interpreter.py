@@ -1,9 +1,10 @@
 """Walks a page's content streams and records where each text run and graphic is drawn."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 import pikepdf
-from pikepdf import Dictionary, Name, Object, Stream, String
+from pikepdf import Array, Dictionary, Name, Object, Stream, String
 
 from tutti.core.document_errors import DocumentError, DocumentErrorCode
 from tutti.services.documents.pdf.extraction import paths
@@ -17,6 +18,7 @@ from tutti.services.documents.pdf.extraction.content import (
     PageContent,
     PaintedPath,
     TextRun,
+    get_elements,
     get_operands,
 )
 from tutti.services.documents.pdf.extraction.fonts import Font
@@ -84,6 +86,7 @@ class _Interpreter:
         self._saved_states: list[GraphicsState] = []
         self._marked_contents = [marked_content]
         self._path: list[tuple[str, Instruction]] = []
+        self._fonts: dict[bytes, Font] = {}
         self._line_matrix = Matrix()
         self._is_at_line_start = True
 
@@ -139,7 +142,12 @@ class _Interpreter:
                 self._add_graphic(GraphicKind.SHADING, self._state.clip)
 
     def _set_font(self, index: int, name: Object, size: Object) -> None:
-        font = self._cache.get_font(get_resource(self._stream.resources, "/Font", name))
+        key = name.unparse() if isinstance(name, Name) else b""
+        if key not in self._fonts:
+            self._fonts[key] = self._cache.get_font(
+                get_resource(self._stream.resources, "/Font", name)
+            )
+        font = self._fonts[key]
         self._state = self._state._replace(font=font, font_size=float(size))
         self._stream.fonts[index] = font
 
@@ -164,7 +172,8 @@ class _Interpreter:
         if font is None:
             return
         items: list[bytes | float] = []
-        elements: list[object] = [*operands[-1]] if operator == "TJ" else [operands[-1]]
+        shown = operands[-1]
+        elements: Sequence[object] = get_elements(shown) if isinstance(shown, Array) else [shown]
         for element in elements:
             if isinstance(element, NUMBER_TYPES):
                 items.append(float(element))

@@ -13,7 +13,7 @@ from tutti.services.documents.pdf.extraction.content import BLACK, PageContent, 
 from tutti.services.documents.pdf.extraction.interpreter import MAX_FORM_DEPTH
 from tutti.services.documents.pdf.geometry import Box, Matrix
 
-LONG_SIDE_PIXELS = 900
+LONG_SIDE_PIXELS = 800
 MIN_VISIBLE_DIFFERENCE = 6
 MIN_INK_CONTRAST = 50
 # Ink darkens the median of a word's box, so paper is sampled this many points around it too.
@@ -65,5 +65,5 @@ class PageRendering:
 
 
 def _render_page(page: pdfium.PdfPage, scale: float) -> Image.Image:
-    image: Image.Image = page.render(scale=scale, draw_annots=False).to_pil()
-    return image.convert("RGB")
+    image: Image.Image = page.render(scale=scale, draw_annots=False, rev_byteorder=True).to_pil()
+    return image

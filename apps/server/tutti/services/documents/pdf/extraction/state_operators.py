@@ -74,5 +74,5 @@ def _read_paint(
         color_space = get_resource(resources, "/ColorSpace", operands[0])
         return cache.get_paint(Name(str(operands[0])) if color_space is None else color_space, ())
     is_pattern = isinstance(operands[-1], Name)
-    components = () if is_pattern else tuple(float(operand) for operand in operands)
+    components = () if is_pattern else tuple(map(float, operands))
     return cache.get_paint(_DEVICE_COLOR_SPACES.get(operator, current.color_space), components)

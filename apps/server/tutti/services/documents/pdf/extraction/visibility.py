@@ -38,7 +38,7 @@ def select_readable_words(words: Sequence[Word], content: PageContent, path: Pat
     for word in words:
         center = _get_center(word)
         overlapping_areas = areas.find_overlapping(center)
-        if _is_clipped(word, center):
+        if _is_clipped(word, center) or _is_unpainted_symbol(word):
             hidden_words.add(word)
         elif _may_be_hidden(word, overlapping_areas):
             suspects.append(word)
@@ -130,6 +130,10 @@ def _is_unpainted(word: Word) -> bool:
     return word.style.opacity == 0 or word.glyphs[0].state.render_mode in INVISIBLE_RENDER_MODES
 
 
+def _is_unpainted_symbol(word: Word) -> bool:
+    return word.style.opacity == 0 and not any(map(str.isalnum, word.text))
+
+
 def _is_on_image(word: Word, areas: BoxIndex[Graphic]) -> bool:
     """A shape over the image, such as a redaction, hides the word."""
     overlapping_areas = areas.find_overlapping(_get_center(word))
@@ -139,8 +143,7 @@ def _is_on_image(word: Word, areas: BoxIndex[Graphic]) -> bool:
 
 def _describes_drawn_text(word: Word, rendering: PageRendering) -> bool:
     """Return whether the word is an unpainted copy of text in an image or in outlines."""
-    has_text = any(character.isalnum() for character in word.text)
-    return _is_unpainted(word) and has_text and rendering.has_background_ink(_get_page_core(word))
+    return _is_unpainted(word) and rendering.has_background_ink(_get_page_core(word))
 
 
 def _may_be_hidden(word: Word, overlapping_areas: Sequence[Graphic]) -> bool:

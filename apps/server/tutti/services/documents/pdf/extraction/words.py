@@ -17,6 +17,7 @@ MIN_SPACE_WIDTH = 0.14
 MAX_BASELINE_JITTER = 0.08
 MAX_DIACRITIC_OFFSET = 1.0
 MAX_OVERPRINT_OFFSET = 0.07
+OVERPRINT_LOOKBACK_WORD_COUNT = 20
 MIN_ITALIC_SKEW = 0.15
 MIN_FONT_SIZE_POINTS = 0.5
 # Scans are rarely straight: text this close to a right angle, in degrees, is read as upright.
@@ -59,9 +60,9 @@ class Word:
     style: Style
     angle: int
     baseline: float
+    paint_order: int
     left: float
     right: float
-    paint_order: int
     glyphs: list[Glyph]
     text: str = ""
     follows_space: bool = False
@@ -101,6 +102,8 @@ class Word:
     def mark_removed(self) -> None:
         for glyph in self.glyphs:
             glyph.is_removed = True
+            for overprint in glyph.overprints:
+                overprint.is_removed = True
         for graphic in self.graphics:
             if graphic.path:
                 graphic.path.is_removed = True
@@ -122,6 +125,7 @@ class _RunPlacement(NamedTuple):
     style: Style
     angle: int
     baseline: float
+    paint_order: int
 
 
 def build_words(runs: Sequence[TextRun]) -> list[Word]:
@@ -129,22 +133,15 @@ def build_words(runs: Sequence[TextRun]) -> list[Word]:
     words: list[Word] = []
     follows_space = False
     for run in runs:
-        placement = _place_run(run)
-        if placement is None:
-            continue
-        for glyph in run.glyphs:
-            if glyph.text == " ":
-                follows_space = True
-                continue
-            if words and _continues_word(words[-1], glyph, placement):
-                _append_glyph(words[-1], glyph)
-            else:
-                word = Word(*placement, glyph.left, glyph.right, run.paint_order, [glyph])
-                word.follows_space = follows_space
-                words.append(word)
-            follows_space = False
+        if placement := _place_run(run):
+            for glyph in run.glyphs:
+                if glyph.text != " ":
+                    _add_glyph(words, glyph, placement, follows_space)
+                follows_space = glyph.text == " "
     for word in words:
         word.text = _join_glyph_texts(word.glyphs)
+        if word.glyphs[0].overprints:
+            word.style = word.style._replace(is_bold=True)
     return words
 
 
@@ -173,7 +170,7 @@ def _place_run(run: TextRun) -> _RunPlacement | None:
         is_bold=font.is_bold or state.render_mode in FILL_AND_STROKE_MODES,
         is_italic=font.is_italic or is_skewed,
     )
-    return _RunPlacement(style, angle, baseline)
+    return _RunPlacement(style, angle, baseline, run.paint_order)
 
 
 def _snap_angle(angle: float) -> int:
@@ -182,7 +179,7 @@ def _snap_angle(angle: float) -> int:
 
 
 def _continues_word(word: Word, glyph: Glyph, placement: _RunPlacement) -> bool:
-    style, angle, baseline = placement
+    style, angle, baseline, _ = placement
     previous = word.glyphs[-1]
     if glyph.left - word.right >= MIN_SPACE_WIDTH * style.size:
         return False
@@ -202,16 +199,34 @@ def _is_diacritic(glyph: Glyph) -> bool:
     return glyph.left == glyph.right or not glyph.text or glyph.text in _COMBINING_ACCENTS
 
 
-def _append_glyph(word: Word, glyph: Glyph) -> None:
-    previous = word.glyphs[-1]
-    if (
-        glyph.code == previous.code
-        and abs(glyph.left - previous.left) < MAX_OVERPRINT_OFFSET * word.style.size
-    ):
-        glyph.text = ""
-    word.glyphs.append(glyph)
-    if glyph.right > word.right:
-        word.right = glyph.right
+def _add_glyph(
+    words: list[Word], glyph: Glyph, placement: _RunPlacement, follows_space: bool
+) -> None:
+    last = words[-1] if words else None
+    is_backwards = last and glyph.left + glyph.right < 2 * last.right
+    if is_backwards and (original := _find_overprinted_glyph(words, glyph, placement)):
+        original.overprints += (glyph,)
+    elif last and _continues_word(last, glyph, placement):
+        last.glyphs.append(glyph)
+        if glyph.right > last.right:
+            last.right = glyph.right
+    else:
+        words.append(
+            Word(*placement, glyph.left, glyph.right, [glyph], follows_space=follows_space)
+        )
+
+
+def _find_overprinted_glyph(
+    words: list[Word], glyph: Glyph, placement: _RunPlacement
+) -> Glyph | None:
+    tolerance = MAX_OVERPRINT_OFFSET * placement.style.size
+    for word in reversed(words[-OVERPRINT_LOOKBACK_WORD_COUNT:]):
+        if word.style != placement.style or abs(word.baseline - placement.baseline) > tolerance:
+            break
+        for other in word.glyphs:
+            if other.code == glyph.code and abs(other.left - glyph.left) <= tolerance:
+                return other
+    return None
 
 
 def _join_glyph_texts(glyphs: Sequence[Glyph]) -> str:

@@ -10,7 +10,9 @@ from tutti.services.documents.pdf.extraction.content import (
     get_color_distance,
 )
 from tutti.services.documents.pdf.geometry import Box, BoxIndex, get_reading_matrix
+from tutti.services.documents.pdf.layout.model import Line
 
+MIDLINE_INSET_SHARE = 0.35
 MAX_RULE_THICKNESS = 3.0
 MAX_SOLID_SIZE = 8.0
 MAX_UNSEEN_COLOR_DISTANCE = 2
@@ -56,10 +58,25 @@ def build_obstacles(graphics: Iterable[Graphic], page_box: Box) -> BoxIndex[Obst
     return BoxIndex(edge for edge in edges if edge.box.overlaps(interior))
 
 
-def remove_obstacles(obstacles: BoxIndex[Obstacle], graphics: Iterable[Graphic]) -> None:
-    for graphic in graphics:
-        for edge in _get_edges(graphic.box):
+def remove_obstacles(obstacles: BoxIndex[Obstacle], graphic_boxes: Iterable[Box]) -> None:
+    for box in graphic_boxes:
+        for edge in _get_edges(box):
             obstacles.discard_item(edge)
+
+
+def find_backdrops(rows: Sequence[Line], obstacles: BoxIndex[Obstacle]) -> set[Box]:
+    """Return the boxes of large graphics that the text runs across, such as a watermark."""
+    return {
+        graphic_box
+        for row in rows
+        for edge, graphic_box in obstacles.find_overlapping(_get_midline(row.box))
+        if not _is_solid(graphic_box)
+        if any(edge.overlaps(_get_midline(word.box)) for word in row.words)
+    }
+
+
+def _get_midline(box: Box) -> Box:
+    return box.expand(-min(box.width / 2, box.height / 2), -MIDLINE_INSET_SHARE * box.height)
 
 
 def _get_edges(box: Box) -> list[Obstacle]:

@@ -16,6 +16,7 @@ from tutti.services.documents.pdf.layout.model import Line, Stack
 from tutti.services.documents.pdf.layout.obstacles import (
     Obstacle,
     build_obstacles,
+    find_backdrops,
     remove_obstacles,
     rotate_graphics,
     select_visible_graphics,
@@ -62,18 +63,18 @@ def _build_lines(
 ) -> list[Line]:
     """Graphics that become part of the text, such as underlines, leave `obstacles`."""
     rows = [apply_decorations(row, graphics, links) for row in build_rows(words)]
-    remove_obstacles(obstacles, _get_own_graphics(rows))
+    remove_obstacles(obstacles, _get_own_graphic_boxes(rows) | find_backdrops(rows, obstacles))
     lines = [
         part for line in split_rows(rows, obstacles) for part in group_formulas(line, graphics)
     ]
     lines = attach_markers(lines, graphics, obstacles)
-    remove_obstacles(obstacles, _get_own_graphics(lines))
+    remove_obstacles(obstacles, _get_own_graphic_boxes(lines))
     return lines
 
 
-def _get_own_graphics(lines: Sequence[Line]) -> set[Graphic]:
+def _get_own_graphic_boxes(lines: Sequence[Line]) -> set[Box]:
     words = (word for line in lines for word in (*line.words, *line.attachments))
-    return {graphic for word in words for graphic in word.graphics}
+    return {graphic.box for word in words for graphic in word.graphics}
 
 
 def _arrange_lines(

@@ -1,6 +1,7 @@
 """What is kept of a page after its glyphs are released. Lengths are in reading coordinates."""
 
 from dataclasses import dataclass, field
+from itertools import groupby
 from typing import NamedTuple
 
 from pikepdf import Object
@@ -94,12 +95,10 @@ def get_plain_text(pieces: list[Piece]) -> str:
 
 def merge_spans(pieces: list[Piece]) -> list[Piece]:
     merged: list[Piece] = []
-    for piece in pieces:
-        last = merged[-1] if merged else None
-        if isinstance(piece, Span) and isinstance(last, Span) and has_same_format(last, piece):
-            merged[-1] = Span(last.text + piece.text, last.style, last.link)
-        else:
-            merged.append(piece)
+    for _, grouped in groupby(pieces, key=lambda piece: (type(piece), piece.style, piece.link)):
+        group = list(grouped)
+        first = group[0]
+        merged += [first._replace(text=get_plain_text(group))] if isinstance(first, Span) else group
     return merged
 
 

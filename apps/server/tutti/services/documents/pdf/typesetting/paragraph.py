@@ -17,7 +17,7 @@ MAX_SHRINK_STEP = 80
 PITCH_TIGHTENING = 0.6
 TIGHT_LINE_PITCH = 1.13
 # Estimates assume that this many ems of each line stay empty, up to a share of its width.
-EXPECTED_LINE_WASTE = 1.4
+EXPECTED_LINE_WASTE = 1.6
 MAX_LINE_WASTE_SHARE = 0.1
 
 

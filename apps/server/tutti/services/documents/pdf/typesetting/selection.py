@@ -1,15 +1,25 @@
 """Makes the text of an overlay select and copy well."""
 
-import pikepdf
-from pikepdf import Array, Dictionary, Name, Object, Page, Pdf, String
+import re
+from functools import cache
 
-from tutti.services.documents.pdf.extraction.content import Instruction, create_instruction
+from pikepdf import Array, Object, Page, Pdf, String
+
+from tutti.services.documents.pdf.extraction.content import get_elements
 from tutti.services.documents.pdf.objects import get_array, get_dictionary, get_numbers
 from tutti.services.documents.pdf.typesetting.typefaces import Typeface
 
 # In ems.
 SELECTION_MARGIN = 0.1
 SELECTION_ASCENT_SHARE = 0.75
+
+# A text object of a few glyphs, as Typst writes it. Parsing the whole page would double the time.
+_SHORT_TEXT_OBJECT = re.compile(
+    rb"^BT(?:/Span<<.*>>BDC)?"
+    rb"(?P<body> 0 Tr(?P<font>/f\d+) [-\d. ]+Tf[-\d. ]+Tm(?P<operand>.{1,40})T[jJ])"
+    rb"\n(?:EMC\n)?ET$",
+    re.MULTILINE,
+)
 
 
 def improve_selection(overlay: Pdf, typeface: Typeface, *, has_marks: bool) -> None:
@@ -56,34 +66,21 @@ def _mute_marks(page: Page, spacing_codes_by_font: dict[str, set[bytes]]) -> Non
 
     Typst gives such a mark the text of its whole syllable, which would be copied twice.
     """
-    result: list[Instruction] = []
-    spacing_codes: set[bytes] = set()
-    text_object_start, has_only_marks = 0, True
-    for instruction in pikepdf.parse_content_stream(page):
-        result.append(instruction)
-        match instruction.operator.unparse():
-            case b"BT":
-                text_object_start, has_only_marks = len(result) - 1, True
-            case b"Tf":
-                spacing_codes = spacing_codes_by_font.get(str(instruction.operands[0]), set())
-            case b"Tj" | b"TJ" if has_only_marks:
-                has_only_marks = not _shows_any(instruction.operands[0], spacing_codes)
-            case b"ET" if has_only_marks:
-                result[text_object_start:] = _mute_text_object(result[text_object_start:])
-    page.Contents.write(pikepdf.unparse_content_stream(result))
+
+    @cache
+    def has_width(font_name: bytes, operand: bytes) -> bool:
+        codes = spacing_codes_by_font.get(font_name.decode())
+        return codes is None or _shows_any(Object.parse(operand), codes)
+
+    def mute_text_object(match: re.Match[bytes]) -> bytes:
+        if has_width(match["font"], match["operand"]):
+            return match[0]
+        return b"/Span<</ActualText()>>BDC BT%b\nET EMC" % match["body"]
+
+    page.Contents.write(_SHORT_TEXT_OBJECT.sub(mute_text_object, page.Contents.read_bytes()))
 
 
 def _shows_any(operand: Object, codes: set[bytes]) -> bool:
-    items = operand if isinstance(operand, Array) else [operand]
-    strings = (bytes(item) for item in items if isinstance(item, String))
-    return any(
-        data[start : start + 2] in codes for data in strings for start in range(0, len(data), 2)
-    )
-
-
-def _mute_text_object(instructions: list[Instruction]) -> list[Instruction]:
-    return [
-        create_instruction("BDC", Name.Span, Dictionary(ActualText="")),
-        *(item for item in instructions if item.operator.unparse() not in (b"BDC", b"EMC")),
-        create_instruction("EMC"),
-    ]
+    items = get_elements(operand) if isinstance(operand, Array) else [operand]
+    data = b"".join(bytes(item) for item in items if isinstance(item, String))
+    return any(data[start : start + 2] in codes for start in range(0, len(data), 2))
