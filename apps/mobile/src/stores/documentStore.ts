@@ -93,6 +93,7 @@ function applyNewestPage(page: DocumentJob[]): void {
     listStatus: 'loaded',
     hasMore: olderDocuments.length > 0 ? hasMore : isFullPage,
   });
+  if (documents.some(isDocumentActive)) refreshUsage();
 }
 
 /** Deletes the downloads of documents that were deleted on another device. */

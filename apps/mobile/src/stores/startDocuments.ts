@@ -15,7 +15,7 @@ import { onReconnect } from './networkStore';
 import { onSessionChange, onUserDataCleared } from './sessionStore';
 import { useUploadStore } from './uploadStore';
 
-export const POLL_INTERVAL_MS = 3_000;
+const POLL_INTERVAL_MS = 3_000;
 
 function loadDocuments(): void {
   void useDocumentStore.getState().loadDocuments();

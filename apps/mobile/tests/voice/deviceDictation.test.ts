@@ -22,7 +22,7 @@ const RUN_END: NativeEvent[] = [['audioend'], ['end']];
 const buildInterim = (transcript: string) => buildResultEvent(transcript, false);
 const buildFinal = (transcript: string | null) => buildResultEvent(transcript, true);
 
-interface Recording {
+interface EventSequence {
   system: string;
   version: number | string;
   isContinuous: boolean;
@@ -30,7 +30,7 @@ interface Recording {
   eventsAfterStop: NativeEvent[];
 }
 
-const IOS_RECORDINGS: Recording[] = [
+const IOS_SEQUENCES: EventSequence[] = [
   {
     system: 'iOS 17',
     version: '17.5',
@@ -47,7 +47,7 @@ const IOS_RECORDINGS: Recording[] = [
   },
 ];
 
-const ANDROID_RECORDINGS: Recording[] = [
+const ANDROID_SEQUENCES: EventSequence[] = [
   {
     system: 'Android 12',
     version: 31,
@@ -94,29 +94,29 @@ beforeEach(() => {
 
 afterEach(() => jest.clearAllTimers());
 
-describe.each(isIos ? IOS_RECORDINGS : ANDROID_RECORDINGS)('$system', (recording) => {
-  beforeEach(() => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(recording.version));
+describe.each(isIos ? IOS_SEQUENCES : ANDROID_SEQUENCES)('$system', (sequence) => {
+  beforeEach(() => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(sequence.version));
 
-  function replayRecording() {
+  function replaySequence() {
     const started = startSession();
-    emitEvents(...recording.eventsBeforeStop);
+    emitEvents(...sequence.eventsBeforeStop);
     started.session.stop();
-    emitEvents(...recording.eventsAfterStop);
+    emitEvents(...sequence.eventsAfterStop);
     return started;
   }
 
   test('the words before and after a pause are each delivered once', () => {
-    expect(replayRecording().getTranscript()).toBe('I need a taxi to the airport');
+    expect(replaySequence().getTranscript()).toBe('I need a taxi to the airport');
   });
 
   test('Stop ends the session once, without a failure', () => {
-    expect(replayRecording().listener.onEnd.mock.calls).toEqual([[null]]);
+    expect(replaySequence().listener.onEnd.mock.calls).toEqual([[null]]);
   });
 
   test('continuous mode is requested only where it exists', () => {
     startSession();
     expect(nativeRecognizer.start).toHaveBeenCalledWith(
-      expect.objectContaining({ lang: 'en-GB', continuous: recording.isContinuous }),
+      expect.objectContaining({ lang: 'en-GB', continuous: sequence.isContinuous }),
     );
   });
 });

@@ -28,7 +28,7 @@ describe('reading aloud', () => {
     return speech;
   }
 
-  const isStopShown = (code: string) => getCard(code).queryByText('Stop') !== null;
+  const isStopShown = (code: string) => getCard(code).queryByLabelText(/^Stop reading/) !== null;
 
   test('the voice matches the language and the region', async () => {
     const speech = await playFrench();

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useUsageStore } from '../../stores/usageStore';
 import { spacing, type HueName } from '../../theme';
@@ -29,6 +30,7 @@ export const DocumentCard = memo(function DocumentCard({ document }: { document:
   const { id, fileName, mimeType, pageCount, createdAt, status, progress, targetLangs } = document;
   const navigation = useAppNavigation();
   const plan = useUsageStore((state) => state.plan);
+  const isNarrow = useIsNarrowLayout();
   const badge = STATUS_BADGES[status];
   const details = joinDetails(formatPageCount(pageCount), formatRelativeTime(createdAt));
   const failureTitle = status === 'failed' ? describeFailure(document, plan).title : null;
@@ -46,9 +48,12 @@ export const DocumentCard = memo(function DocumentCard({ document }: { document:
             <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
               {addBreakOpportunities(fileName)}
             </AppText>
-            <AppText variant="secondary">{details}</AppText>
+            <View style={styles.details}>
+              <AppText variant="secondary">{details}</AppText>
+              {isNarrow && <Badge {...badge} />}
+            </View>
           </View>
-          <Badge {...badge} />
+          {!isNarrow && <Badge {...badge} />}
         </View>
         <LanguageBadges codes={targetLangs} />
         {status === 'processing' && (
@@ -89,5 +94,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   flexible: { flex: 1 },
   name: { textAlign: 'left' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   skeletonLines: { gap: spacing.sm },
 });

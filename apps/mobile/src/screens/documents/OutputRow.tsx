@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ApiError } from '../../api/errors';
 import type { DocumentJob, DocumentOutput } from '../../api/types';
@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { LanguageTile } from '../../components/LanguageTile';
 import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getServices } from '../../services/registry';
 import { useDocumentStore } from '../../stores/documentStore';
@@ -20,9 +21,6 @@ import { formatFileSize } from '../../utils/formatting';
 import { getLanguageName } from '../../utils/languages';
 import { getFormatLabel, joinDetails } from './documentLabels';
 import { useDocumentAction } from './useDocumentAction';
-
-/** Below this window width, at the default text size, the actions move under the name. */
-const MIN_SINGLE_LINE_WIDTH = 350;
 
 interface OutputRowProps {
   document: DocumentJob;
@@ -60,8 +58,7 @@ function useOutputActions({ document, output }: OutputRowProps) {
 export function OutputRow({ document, output }: OutputRowProps) {
   const { openOutput, shareOutput, deleteOutput, isBusy } = useOutputActions({ document, output });
   const [isConfirming, setIsConfirming] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH;
+  const isSingleLine = !useIsNarrowLayout();
   const languageName = getLanguageName(output.lang);
   const formatLabel = getFormatLabel(output.fileName, document.mimeType);
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles, iconSize, radius, spacing, useTheme } from '../../theme';
 import { getLanguageName } from '../../utils/languages';
 import { StopIcon } from './StopIcon';
@@ -20,6 +21,7 @@ export function SpeakButton(props: SpeakButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isPlaying, unsupportedReason, startPlayback, stopPlayback } = usePlayback(props);
+  const isNarrow = useIsNarrowLayout();
   const languageName = getLanguageName(props.languageCode);
   const label = `Read ${languageName} aloud`;
 
@@ -34,11 +36,13 @@ export function SpeakButton(props: SpeakButtonProps) {
       style={styles.button}
     >
       {isPlaying ? (
-        <View style={styles.pill}>
+        <View style={[styles.pill, !isNarrow && styles.labelledPill]}>
           <StopIcon size={iconSize.chip} color={colors.accent} />
-          <AppText variant="label" color="accent">
-            Stop
-          </AppText>
+          {!isNarrow && (
+            <AppText variant="label" color="accent">
+              Stop
+            </AppText>
+          )}
         </View>
       ) : (
         <Volume2 size={iconSize.row} color={colors.accent} />
@@ -50,14 +54,14 @@ export function SpeakButton(props: SpeakButtonProps) {
 const useStyles = createThemedStyles(({ hues }) => ({
   button: { alignItems: 'center' },
   pill: {
+    minWidth: 32,
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
-    marginLeft: spacing.sm,
-    paddingLeft: 10,
-    paddingRight: spacing.md,
     borderRadius: radius.round,
     backgroundColor: hues.blue.tint,
   },
+  labelledPill: { marginLeft: spacing.sm, paddingLeft: 10, paddingRight: spacing.md },
 }));

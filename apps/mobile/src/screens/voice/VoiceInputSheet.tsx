@@ -9,7 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { getDictationLanguageCodes } from '../../stores/dictationLanguageStore';
 import { useDictationStore } from '../../stores/dictationStore';
-import { spacing } from '../../theme';
+import { spacing, SurfaceContext } from '../../theme';
 import { getLanguageName } from '../../utils/languages';
 import { LanguageList } from '../languagePicker/LanguageList';
 import { ListeningView } from './ListeningView';
@@ -76,13 +76,16 @@ function LanguageSearch({ selectedCode, onSelect }: LanguageSearchProps) {
   return (
     <>
       <SearchField placeholder="Search languages" value={query} onChangeText={setQuery} />
-      <View style={[styles.shrinkable, { height }]}>
-        <LanguageList
-          query={query}
-          selectedCodes={[selectedCode]}
-          isLanguageOffered={(code) => supportedCodes.has(code)}
-          onPressLanguage={onSelect}
-        />
+      <View style={[styles.list, { height }]}>
+        {/* The rows take the sheet's own colour: language tiles lack contrast on an inset. */}
+        <SurfaceContext value="page">
+          <LanguageList
+            query={query}
+            selectedCodes={[selectedCode]}
+            isLanguageOffered={(code) => supportedCodes.has(code)}
+            onPressLanguage={onSelect}
+          />
+        </SurfaceContext>
       </View>
     </>
   );
@@ -96,4 +99,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   shrinkable: { flexShrink: 1 },
+  list: { flexShrink: 1, marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
 });
