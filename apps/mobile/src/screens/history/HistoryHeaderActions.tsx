@@ -37,11 +37,12 @@ interface HistoryHeaderActionsProps {
   favouritesOnly: boolean;
 }
 
-function clearHistory(options: { keepFavourites: boolean }): void {
-  useHistoryStore
-    .getState()
-    .clearHistory(options)
-    .then(() => showToast('History cleared'), showErrorToast);
+function HeaderSpinner({ label }: { label: string }) {
+  return (
+    <View style={{ width: MIN_TOUCH_SIZE }}>
+      <Spinner label={label} />
+    </View>
+  );
 }
 
 /** Puts Export and Clear all in the header, and renders their sheets. */
@@ -50,15 +51,14 @@ export function HistoryHeaderActions({ summary, favouritesOnly }: HistoryHeaderA
   const hasAccount = useSessionStore((state) => Boolean(state.user ?? state.expiredUser));
   const [openSheet, setOpenSheet] = useState<'export' | 'clear' | null>(null);
   const [isExporting, setIsExporting] = useState(false);
+  const [isClearing, setIsClearing] = useState(false);
   const { hasEntries, hasFavourites } = summary;
   const canExport = favouritesOnly ? hasFavourites : hasEntries;
 
   useLayoutEffect(() => {
     const renderExportButton = () =>
       isExporting ? (
-        <View style={{ width: MIN_TOUCH_SIZE }}>
-          <Spinner label="Exporting" />
-        </View>
+        <HeaderSpinner label="Exporting" />
       ) : (
         <HeaderButton
           label="Export"
@@ -67,14 +67,26 @@ export function HistoryHeaderActions({ summary, favouritesOnly }: HistoryHeaderA
           onPress={() => setOpenSheet('export')}
         />
       );
-    const renderClearButton = () => (
-      <HeaderButton label="Clear all" onPress={() => setOpenSheet('clear')} />
-    );
+    const renderClearButton = () =>
+      isClearing ? (
+        <HeaderSpinner label="Clearing history" />
+      ) : (
+        <HeaderButton label="Clear all" onPress={() => setOpenSheet('clear')} />
+      );
     navigation.setOptions({
       headerLeft: canExport ? renderExportButton : undefined,
       headerRight: hasEntries ? renderClearButton : undefined,
     });
-  }, [navigation, canExport, hasEntries, isExporting]);
+  }, [navigation, canExport, hasEntries, isExporting, isClearing]);
+
+  function clearHistory(options: { keepFavourites: boolean }): void {
+    setIsClearing(true);
+    useHistoryStore
+      .getState()
+      .clearHistory(options)
+      .then(() => showToast('History cleared'), showErrorToast)
+      .finally(() => setIsClearing(false));
+  }
 
   function shareExport(csvFormat: CsvFormat): void {
     setIsExporting(true);
