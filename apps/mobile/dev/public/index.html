@@ -48,6 +48,24 @@
       svg {
         flex-shrink: 0;
       }
+      /* react-native-web's Switch, drawn as the phone's. */
+      div:has(> input[role='switch']) {
+        width: 48px !important;
+        height: 28px !important;
+      }
+      div:has(> input[role='switch']) > div:first-child {
+        height: 100% !important;
+        border-radius: 14px !important;
+      }
+      div:has(+ input[role='switch']) {
+        width: 24px !important;
+        height: 24px !important;
+        margin-inline-start: 2px !important;
+        background: white !important;
+      }
+      div:has(+ input[role='switch']:checked) {
+        margin-inline-start: -26px !important;
+      }
     </style>
   </head>
   <body>
