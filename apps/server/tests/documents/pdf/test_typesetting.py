@@ -38,6 +38,11 @@ def test_one_character_without_a_glyph_is_replaced(translate_pdf):
     assert translate_pdf(HELLO, ["Hallo \U0010fffd Welt"]).text == "Hallo \ufffd Welt"
 
 
+@pytest.mark.parametrize("character", "\ufeff\u200b\u202e\ufffc\xad\u0301\uf0b7\n🌱", ids=ord)
+def test_unusual_character_does_not_fail_the_file(translate_pdf, character):
+    assert "Hallo" in translate_pdf(HELLO, [f"Hallo {character} Welt"]).text
+
+
 def test_typst_markup_stays_text(translate_pdf):
     text = '#panic("x") *a* $b$ \\u{41} // c'
 
@@ -125,6 +130,14 @@ def test_rotated_text_keeps_its_direction(translate_pdf):
     word = translate_pdf(build_pdf(content), ["Regen"]).find_word("Regen")
 
     assert word.bottom - word.top > 2 * (word.right - word.left)
+
+
+def test_translation_does_not_grow_into_rotated_text(translate_pdf):
+    content = draw_text("Month") + "BT /Regular 12 Tf 0 1 -1 0 150 690 Tm (12345) Tj ET"
+
+    output = translate_pdf(build_pdf(content), ["Abrechnungsmonat"])
+
+    assert output.find_word("Abrechnungsmonat").right < output.find_word("12345").left
 
 
 def test_long_word_stays_in_its_cell(translate_pdf):

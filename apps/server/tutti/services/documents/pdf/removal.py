@@ -70,7 +70,7 @@ class TextRemover:
             self._rewritten_forms[key] = self._create_stream(data, dictionary)
         return self._rewritten_forms[key]
 
-    def _create_stream(self, data: bytes, dictionary: Object) -> Object:
+    def _create_stream(self, data: bytes, dictionary: Dictionary) -> Object:
         """Compress here, so that it is not done again for each target."""
         stream = self._pdf.make_stream(b"")
         stream.stream_dict = dictionary

@@ -65,6 +65,7 @@ def infer_alignment(
         return start
     return (
         _infer_from_lines(paragraph)
+        or _infer_from_cell(paragraph, page)
         or _infer_from_neighbors(paragraph, neighbors)
         or _infer_from_position(paragraph, page)
         or start
@@ -107,6 +108,17 @@ def _infer_from_lines(paragraph: Paragraph) -> Alignment | None:
     if is_indented and _measure_spreads(boxes[1:])[start] <= LOOSE_TOLERANCE * paragraph.size:
         return start
     return alignment or start
+
+
+def _infer_from_cell(paragraph: Paragraph, page: Surroundings) -> Alignment | None:
+    """Text that fills its cell has equal margins too, so they must be wider than padding."""
+    on_left, on_right = page.find_beside(paragraph.box)
+    if not (isinstance(on_left, Obstacle) and isinstance(on_right, Obstacle)):
+        return None
+    left_room = (paragraph.box.left - on_left.box.right) / paragraph.size
+    right_room = (on_right.box.left - paragraph.box.right) / paragraph.size
+    is_centered = left_room > 2 * LOOSE_TOLERANCE and abs(left_room - right_room) <= EXACT_TOLERANCE
+    return Alignment.CENTER if is_centered and on_left.box.height == on_right.box.height else None
 
 
 def _infer_from_neighbors(paragraph: Paragraph, neighbors: Sequence[Paragraph]) -> Alignment | None:

@@ -33,7 +33,7 @@ _BREAK_OPPORTUNITY = regex.compile(
 )
 # Forty ASCII characters without a space, hyphen or slash, such as a key or a query string.
 _OVERLONG_WORD = regex.compile(r"[!-,.0-~]{40}(?=[!-~])")
-_WHITESPACE = regex.compile(r"[\p{Cc}\u2028\u2029 ]+")
+_WHITESPACE = regex.compile(r"[\p{Cc}\u2028\u2029\ufeff\ufffe\uffff ]+")
 
 
 class Segment:
