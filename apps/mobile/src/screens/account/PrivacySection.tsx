@@ -37,8 +37,6 @@ function getDataDeletionText(): ConfirmationText {
 function CrashReportsRow() {
   const { colors } = useTheme();
   const isEnabled = useCrashReportStore((state) => state.isEnabled);
-  // react-native-web reads the second name while the switch is on.
-  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <ListRow
       icon={Bug}
@@ -49,7 +47,7 @@ function CrashReportsRow() {
           value={isEnabled}
           onValueChange={setCrashReportsEnabled}
           trackColor={{ true: colors.accentFill, false: colors.outline }}
-          {...thumbColors}
+          thumbColor={colors.onFill}
           style={{ alignSelf: 'center' }}
         />
       }

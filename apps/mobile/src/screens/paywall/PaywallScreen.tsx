@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { planLimits } from '../../api/generated/catalog';
 import { Button } from '../../components/Button';
@@ -22,6 +22,8 @@ import { PlanComparison } from './PlanComparison';
 import { PlanOffer } from './PlanOffer';
 import { useCheckout } from './useCheckout';
 
+/** In a shorter window, the comparison would push the offer out of view, so it comes second. */
+const MIN_FULL_LAYOUT_HEIGHT = 780;
 const TAGLINE = `${planLimits.premium.targetsPerJob} languages at once, from every engine.`;
 
 function ActiveSubscription({ onClose }: { onClose: () => void }) {
@@ -61,6 +63,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const isBusy = usePurchaseStore((state) => state.activity !== null);
   const { subscribeToPlan, restoreSubscription, isUnconfirmed } = useCheckout();
   const reason = isPremium ? undefined : route.params?.reason;
+  const { height, fontScale } = useWindowDimensions();
+  const isOfferFirst = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const closePaywall = () => navigation.goBack();
 
   useCloseButton();
@@ -86,8 +90,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         title="Tutti Premium"
         message={reason ? getLimitMessage(reason, planLimits.free) : TAGLINE}
       />
+      {isOfferFirst && renderOffer()}
       <PlanComparison reason={reason} />
-      {renderOffer()}
+      {!isOfferFirst && renderOffer()}
       <View style={styles.legalLinks}>
         <TextButton label="Terms" onPress={() => navigation.navigate('Terms')} />
         <TextButton label="Privacy" onPress={() => navigation.navigate('Privacy')} />

@@ -34,7 +34,7 @@ export function PlanOption({ plan, savingPercent, isSelected, onPress }: PlanOpt
       </View>
       <AppText variant="title">{price}</AppText>
       <AppText variant="secondary">
-        {plan.period === 'monthly' ? 'per month' : `${monthlyPrice} per month`}
+        {plan.period === 'monthly' ? 'per month' : `${monthlyPrice} a month`}
       </AppText>
     </Touchable>
   );
