@@ -30,10 +30,17 @@ def build_unicode_pdf(*glyph_rows, encoding="/Identity-H"):
     rows = " ".join(f"<{''.join(codes[text] for text in row)}> '" for row in glyph_rows)
     pdf = create_pdf(f"BT /Unicode 12 Tf 14 TL 72 700 Td {rows} ET")
     mappings = " ".join(f"<{codes[text]}> <{text.encode('utf-16-be').hex()}>" for text in texts)
+    widths = [250 if text == " " else 1000 for text in texts]
+    add_unicode_font(pdf, f"{len(texts)} beginbfchar {mappings} endbfchar", widths, encoding)
+    return serialize_pdf(pdf)
+
+
+def add_unicode_font(pdf, unicode_map, widths=(), encoding="/Identity-H"):
+    """Add the font /Unicode. `widths` start at code 1."""
     descendant = Dictionary(
         Subtype=Name.CIDFontType2,
         BaseFont=Name.Sample,
-        W=[1, [250 if text == " " else 1000 for text in texts]],
+        W=[1, list(widths)],
         CIDSystemInfo=Dictionary(Registry="Adobe", Ordering="Identity", Supplement=0),
     )
     pdf.pages[0].Resources.Font.Unicode = Dictionary(
@@ -41,9 +48,8 @@ def build_unicode_pdf(*glyph_rows, encoding="/Identity-H"):
         Subtype=Name.Type0,
         Encoding=Name(encoding),
         DescendantFonts=[descendant],
-        ToUnicode=pdf.make_stream(f"{len(texts)} beginbfchar {mappings} endbfchar".encode()),
+        ToUnicode=pdf.make_stream(unicode_map.encode()),
     )
-    return serialize_pdf(pdf)
 
 
 def add_annotation(pdf, subtype, rectangle, **entries):

@@ -1,7 +1,12 @@
 import pytest
 
-from tests.documents.pdf.samples import build_typeset_pdf, build_unicode_pdf, draw_runs
-from tests.documents.pdf_builder import build_pdf, draw_text
+from tests.documents.pdf.samples import (
+    add_unicode_font,
+    build_typeset_pdf,
+    build_unicode_pdf,
+    draw_runs,
+)
+from tests.documents.pdf_builder import build_pdf, create_pdf, draw_text, serialize_pdf
 
 FORMULA_SOURCE = "We assume that $x != y^2$ holds here."
 
@@ -72,6 +77,13 @@ def test_raised_ordinal_suffix_is_text(read_segments):
 
 def test_private_use_character_becomes_a_placeholder(read_segments):
     assert read_segments(build_unicode_pdf("Press \uf0b7 twice")) == ['Press <x id="0"/> twice']
+
+
+def test_font_whose_codes_are_unicode_is_read(read_segments):
+    pdf = create_pdf(f"BT /Unicode 12 Tf 72 700 Td <{'Привет'.encode('utf-16-be').hex()}> Tj ET")
+    add_unicode_font(pdf, "1 beginbfrange <0000> <FFFF> <0000> endbfrange")
+
+    assert read_segments(serialize_pdf(pdf)) == ["Привет"]
 
 
 def test_ligature_is_expanded(read_segments):

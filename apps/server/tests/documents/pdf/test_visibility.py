@@ -1,6 +1,7 @@
 import pytest
 from pikepdf import Dictionary, Name
 
+from tests.documents.pdf.samples import add_unicode_font
 from tests.documents.pdf_builder import build_pdf, create_pdf, draw_image, draw_text, serialize_pdf
 
 VISIBLE = draw_text("Public notice", y=500)
@@ -65,6 +66,23 @@ def test_scanned_words_are_covered_in_the_color_of_the_paper(translate_pdf, cont
 
     darkest, lightest = page.crop((130, 84, 220, 93)).getextrema()
     assert 225 <= darkest == lightest <= 240
+
+
+def test_space_with_a_bounding_box_separates_ocr_words(read_segments):
+    pdf = create_pdf(OCR_LAYERS["invisible"])
+    font = pdf.pages[0].Resources.Font.Regular
+    font.Encoding = Dictionary(Differences=[32, Name.x])
+    font.ToUnicode = pdf.make_stream(b"1 beginbfrange <20> <7e> <0020> endbfrange")
+
+    assert read_segments(serialize_pdf(pdf)) == ["Scanned words on old paper"]
+
+
+def test_mirrored_ocr_layer_is_read_from_right_to_left(read_segments):
+    codes = "מחיר 125 שקל".encode("utf-16-be").hex()
+    pdf = create_pdf(f"{draw_image()} BT 3 Tr /Unicode 12 Tf -0.5 0 0 1 400 700 Tm <{codes}> Tj ET")
+    add_unicode_font(pdf, "1 beginbfrange <0000> <FFFF> <0000> endbfrange")
+
+    assert read_segments(serialize_pdf(pdf)) == ["מחיר 125 שקל"]
 
 
 def test_watermark_does_not_hide_what_was_drawn_over_it(translate_pdf):

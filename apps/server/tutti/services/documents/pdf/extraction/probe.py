@@ -15,7 +15,7 @@ from contextlib import closing
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_api
 import regex
-from pikepdf import Array, Dictionary, Name, Pdf, StreamDecodeLevel
+from pikepdf import Array, Dictionary, Name, Pdf, Stream, StreamDecodeLevel
 
 from tutti.services.documents.pdf.characters import RIGHT_TO_LEFT, UNREADABLE
 from tutti.services.documents.pdf.extraction.content import Paint
@@ -31,6 +31,7 @@ MAX_PLAUSIBLE_ADVANCE = 1.5
 MIN_ASCII_LETTER_SHARE = 0.55
 
 _EXPANDED_ARABIC_LIGATURE = regex.compile(r"ل[آأإا]|الله")
+_IDENTITY_RANGE = regex.compile(rb"(?i)beginbfrange\s*<0000>\s*<ffff>\s*<0000>")
 _CONTROL_CHARACTER = regex.compile(r"[\p{Cc}\p{Cs}\p{Cn}]")
 # Ligatures, Arabic presentation forms and the radicals that some producers write for ideographs.
 _COMPATIBILITY_FORM = regex.compile(r"[\ufb00-\ufdff\ufe70-\ufefc\u2f00-\u2fd5]")
@@ -88,7 +89,7 @@ def _draw_codes(font: Font, codes: Sequence[bytes]) -> tuple[Dictionary, str]:
 
 
 def _read_metrics(page: pdfium.PdfPage, font: Font, codes: Sequence[bytes]) -> None:
-    texts = _read_texts(page, accepts_unmapped=_has_ascii_codes(font))
+    texts = _read_texts(page, accepts_unmapped=_has_unicode_codes(font) or _has_ascii_codes(font))
     left, bottom, right, top = (ctypes.c_float() for _ in range(4))
     matrix = pdfium_api.FS_MATRIX()
     for row, code in enumerate(codes):
@@ -102,8 +103,12 @@ def _read_metrics(page: pdfium.PdfPage, font: Font, codes: Sequence[bytes]) -> N
         pdfium_api.FPDFPageObj_GetMatrix(pair, matrix)
         pair_text = texts.get(ctypes.addressof(pair.contents), "")
         text = _restore_ligature_order(pair_text[: max(1, len(pair_text) // 2)])
+        # PDFium reports no text for a space. In Tesseract's font even the space has a bounding box.
+        is_space = top.value <= bottom.value or (
+            int.from_bytes(code) == ord(" ") and not text.strip()
+        )
         font.metrics[code] = GlyphMetrics(
-            text=normalize_text(text) or (UNREADABLE if top.value > bottom.value else " "),
+            text=normalize_text(text) or (" " if is_space else UNREADABLE),
             advance=(matrix.f - baseline if font.is_vertical else matrix.e) / PROBE_FONT_SIZE,
             ascent=(top.value - baseline) / PROBE_FONT_SIZE,
             descent=(baseline - bottom.value) / PROBE_FONT_SIZE,
@@ -113,17 +118,17 @@ def _read_metrics(page: pdfium.PdfPage, font: Font, codes: Sequence[bytes]) -> N
 
 
 def _read_texts(page: pdfium.PdfPage, *, accepts_unmapped: bool) -> dict[int, str]:
-    """Return the text of each text object, by the object's address."""
+    """Return the text of each text object, by the object's address. Unmapped codes give NUL."""
     texts: defaultdict[int, str] = defaultdict(str)
     with closing(page.get_textpage()) as text_page:
         handle = text_page.raw
         for index in range(text_page.count_chars()):
             if pdfium_api.FPDFText_IsGenerated(handle, index):
                 continue
-            if pdfium_api.FPDFText_HasUnicodeMapError(handle, index) and not accepts_unmapped:
-                continue
             is_hyphen = pdfium_api.FPDFText_IsHyphen(handle, index)
             character = "-" if is_hyphen else chr(pdfium_api.FPDFText_GetUnicode(handle, index))
+            if pdfium_api.FPDFText_HasUnicodeMapError(handle, index) and not accepts_unmapped:
+                character = "\0"
             if text_object := pdfium_api.FPDFText_GetTextObject(handle, index):
                 texts[ctypes.addressof(text_object.contents)] += character
     return texts
@@ -145,6 +150,14 @@ def normalize_text(text: str) -> str:
     if _COMPATIBILITY_FORM.search(text):
         text = unicodedata.normalize("NFKC", text).strip()
     return _CONTROL_CHARACTER.sub("", text).replace("\N{SOFT HYPHEN}", "-")
+
+
+def _has_unicode_codes(font: Font) -> bool:
+    """Tesseract and others map all codes to themselves with one range, which PDFium cuts short."""
+    mapping = font.dictionary.get("/ToUnicode")
+    if isinstance(mapping, Stream):
+        return bool(_IDENTITY_RANGE.search(mapping.read_bytes()))
+    return mapping == Name("/Identity-H")
 
 
 def _has_ascii_codes(font: Font) -> bool:

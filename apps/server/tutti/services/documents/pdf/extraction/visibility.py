@@ -25,7 +25,7 @@ CORE_INSET_SHARE = 0.125
 # Painted text under an image is an OCR layer only if this share of the page's words is unseen.
 MIN_OCR_WORD_SHARE = 0.7
 # OCR guesses each word's size. Sizes within this ratio of the page's median become the median.
-MAX_OCR_SIZE_RATIO = 1.35
+MAX_OCR_SIZE_RATIO = 1.3
 MIN_LIGHT_PAPER_LEVEL = 110
 MIN_WATERMARK_SIZE_POINTS = 36
 MIN_WATERMARK_LEVEL = 140

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from typing import NamedTuple
 
+from tutti.services.documents.pdf.bidi import get_reading_order
 from tutti.services.documents.pdf.extraction.content import Glyph, Graphic, Rgb, TextRun
 from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.extraction.glyphs import get_text_space_scale
@@ -22,6 +23,7 @@ MIN_ITALIC_SKEW = 0.15
 MIN_FONT_SIZE_POINTS = 0.5
 # Scans are rarely straight: text this close to a right angle, in degrees, is read as upright.
 MAX_SCAN_SKEW = 2.5
+INVISIBLE_MODE = 3
 STROKE_ONLY_MODES = (1, 5)
 FILL_AND_STROKE_MODES = (2, 6)
 
@@ -134,7 +136,7 @@ def build_words(runs: Sequence[TextRun]) -> list[Word]:
     follows_space = False
     for run in runs:
         if placement := _place_run(run):
-            for glyph in run.glyphs:
+            for glyph in _unmirror_glyphs(run.glyphs) if _is_mirrored_ocr(run) else run.glyphs:
                 if glyph.text != " ":
                     _add_glyph(words, glyph, placement, follows_space)
                 follows_space = glyph.text == " "
@@ -151,6 +153,8 @@ def _place_run(run: TextRun) -> _RunPlacement | None:
     em_length = get_text_space_scale(run)
     axis_x, axis_y = (-matrix.c, -matrix.d) if font.is_vertical else (matrix.a, matrix.b)
     angle = _snap_angle(math.degrees(math.atan2(axis_y * em_length, axis_x * em_length)))
+    if _is_mirrored_ocr(run):
+        angle = (angle + 180) % 360
     matrix = matrix.multiply(get_reading_matrix(angle))
     along, across = (matrix.c, matrix.b) if font.is_vertical else (matrix.a, matrix.d)
     size = abs(state.font_size * across) * font.em_size
@@ -159,8 +163,9 @@ def _place_run(run: TextRun) -> _RunPlacement | None:
     baseline, scale = matrix.f + state.rise * matrix.d, size / font.em_size
     for glyph in run.glyphs:
         glyph.baseline, glyph.scale = baseline, scale
-        glyph.left = matrix.e + glyph.offset * along
-        glyph.right = glyph.left + abs(font.metrics[glyph.code].advance * em_length * along)
+        start = matrix.e + glyph.offset * along
+        end = start + font.metrics[glyph.code].advance * em_length * along
+        glyph.left, glyph.right = (start, end) if start <= end else (end, start)
     is_skewed = not font.is_vertical and abs(matrix.c) > MIN_ITALIC_SKEW * abs(across)
     style = Style(
         family=font.family,
@@ -171,6 +176,21 @@ def _place_run(run: TextRun) -> _RunPlacement | None:
         is_italic=font.is_italic or is_skewed,
     )
     return _RunPlacement(style, angle, baseline, run.paint_order)
+
+
+def _is_mirrored_ocr(run: TextRun) -> bool:
+    """Tesseract writes a right-to-left word in reading order, under a mirroring matrix."""
+    a, b, c, d, _, _ = run.line_matrix
+    return run.state.render_mode == INVISIBLE_MODE and a * d < b * c
+
+
+def _unmirror_glyphs(glyphs: list[Glyph]) -> list[Glyph]:
+    """Return `glyphs` from left to right, with their texts in visual order like any other run's."""
+    texts = [glyph.text or " " for glyph in glyphs]
+    visual_order = get_reading_order(texts, is_right_to_left=True)
+    for glyph, index in zip(reversed(glyphs), visual_order, strict=True):
+        glyph.text = texts[index]
+    return glyphs[::-1]
 
 
 def _snap_angle(angle: float) -> int:

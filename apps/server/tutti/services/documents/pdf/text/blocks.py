@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from pikepdf import Object
 
+from tutti.services.documents.pdf import bidi
 from tutti.services.documents.pdf.characters import RIGHT_TO_LEFT, UNREADABLE, UNSPACED
 from tutti.services.documents.pdf.extraction.content import PageContent
 from tutti.services.documents.pdf.extraction.fonts import FontFamily
@@ -11,7 +12,6 @@ from tutti.services.documents.pdf.extraction.words import MIN_SPACE_WIDTH, Style
 from tutti.services.documents.pdf.layout.formulas import is_ordinal_suffix
 from tutti.services.documents.pdf.layout.model import Frame, Line, Paragraph, Stack
 from tutti.services.documents.pdf.objects import get_array
-from tutti.services.documents.pdf.text import bidi
 from tutti.services.documents.pdf.text.model import (
     Block,
     BlockStack,
@@ -110,10 +110,12 @@ class _BlockBuilder:
 
 
 def _has_space_between(previous: Word, word: Word) -> bool:
-    if word.left - previous.right < MIN_SPACE_WIDTH * word.style.size:
+    """OCR boxes may touch across a space, and OCR puts spaces into scripts that have none."""
+    is_ocr_space = word.scan_background is not None and word.follows_space and word is not previous
+    if word.left - previous.right < MIN_SPACE_WIDTH * word.style.size and not is_ocr_space:
         return False
     is_unspaced = UNSPACED.match(word.text) and UNSPACED.match(previous.text[-1:])
-    return word.follows_space or not is_unspaced
+    return (word.follows_space and not is_ocr_space) or not is_unspaced
 
 
 def _simplify_style(style: Style, base: Style) -> Style:

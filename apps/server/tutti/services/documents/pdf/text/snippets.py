@@ -4,8 +4,9 @@ import pikepdf
 
 from tutti.services.documents.pdf.extraction.content import Glyph, GraphicsState, PaintedPath, Rgb
 from tutti.services.documents.pdf.extraction.fonts import Font
-from tutti.services.documents.pdf.extraction.words import Word
+from tutti.services.documents.pdf.extraction.words import ASCENT, DESCENT, Word
 from tutti.services.documents.pdf.geometry import (
+    Box,
     Matrix,
     enclose_boxes,
     format_numbers,
@@ -31,7 +32,7 @@ def draw_scan_covers(paragraph: Paragraph) -> bytes:
     covers = []
     for line in paragraph.lines:
         if colors := sorted(word.scan_background for word in line.words if word.scan_background):
-            box = enclose_boxes(word.box for word in line.words)
+            box = enclose_boxes(_get_scanned_box(word) for word in line.words)
             box = box._replace(left=paragraph.box.left, right=paragraph.box.right)
             box = box.expand(COVER_MARGIN_X * line.size, COVER_MARGIN_Y * line.size)
             matrix = format_numbers(get_reading_matrix(paragraph.angle))
@@ -39,6 +40,12 @@ def draw_scan_covers(paragraph: Paragraph) -> bytes:
             color = _format_color(colors[len(colors) // 2])
             covers.append(f"q {matrix} cm {color} rg {rectangle} re f Q\n")
     return "".join(covers).encode()
+
+
+def _get_scanned_box(word: Word) -> Box:
+    """Return the word's box at the size that OCR reported, if that is above its evened-out size."""
+    size = max([word.style.size, *(glyph.scale for glyph in word.glyphs)])
+    return Box(word.left, word.baseline - ASCENT * size, word.right, word.baseline + DESCENT * size)
 
 
 def _get_font_name(font: Font) -> str:
