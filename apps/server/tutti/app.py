@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 from importlib.metadata import version
 
 from fastapi import Depends, FastAPI
@@ -15,7 +16,7 @@ from tutti.api import (
     sync,
     translation,
 )
-from tutti.api.dependencies import enforce_request_rate
+from tutti.api.dependencies import acquire_text_job_slot, enforce_request_rate
 from tutti.api.error_responses import add_error_handlers
 from tutti.api.middleware.body_size_error import BodySizeErrorMiddleware
 from tutti.api.middleware.request_logging import RequestLoggingMiddleware
@@ -45,12 +46,16 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodySizeErrorMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
-    app.include_router(health.router)
-    app.include_router(events.router)
-    for module in (catalog, translation, auth, account, sync, documents, crash_reports):
-        app.include_router(
-            module.router,
-            dependencies=[Depends(enforce_request_rate)],
-            max_body_size=DEFAULT_MAX_BODY_BYTES,
-        )
+    _include_routers(app)
     return app
+
+
+def _include_routers(app: FastAPI) -> None:
+    include_router = partial(app.include_router, max_body_size=DEFAULT_MAX_BODY_BYTES)
+    rate_limit = Depends(enforce_request_rate)
+    include_router(health.router)
+    include_router(events.router)
+    # The slot comes first, so that an overloaded process refuses without calling Redis or MySQL.
+    include_router(translation.router, dependencies=[Depends(acquire_text_job_slot), rate_limit])
+    for module in (catalog, auth, account, sync, documents, crash_reports):
+        include_router(module.router, dependencies=[rate_limit])

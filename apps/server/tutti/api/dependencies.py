@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Header
@@ -24,6 +25,11 @@ async def get_ip_hash(connection: HTTPConnection, context: Context) -> str:
 
 IpHash = Annotated[str, Depends(get_ip_hash)]
 Authorization = Annotated[str | None, Header(description="`Bearer <session token>`")]
+
+
+async def acquire_text_job_slot(context: Context) -> AsyncIterator[None]:
+    with context.text_job_limit.acquire_slot():
+        yield
 
 
 async def enforce_request_rate(context: Context, ip_hash: IpHash) -> None:

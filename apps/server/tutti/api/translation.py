@@ -17,13 +17,11 @@ router = APIRouter(tags=["translation"])
 async def create_translation(
     context: Context, caller: CurrentCaller, request: TranslateRequest
 ) -> TranslationJob:
-    with context.text_job_limit.acquire_slot():
-        return await run_text_job(context, caller, request)
+    return await run_text_job(context, caller, request)
 
 
 @router.post("/translate/back")
 async def create_back_translation(
     context: Context, caller: CurrentCaller, request: BackTranslationRequest
 ) -> BackTranslation:
-    with context.text_job_limit.acquire_slot():
-        return await run_back_translation(context, caller, request)
+    return await run_back_translation(context, caller, request)

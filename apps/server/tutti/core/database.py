@@ -24,6 +24,8 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_pre_ping=True,
+            # Every transaction commits or rolls back, so the pool's own rollback is redundant.
+            pool_reset_on_return=None,
             # Exceptions would otherwise quote users' text.
             hide_parameters=True,
             # REPEATABLE READ takes gap locks, which deadlock concurrent first inserts.
