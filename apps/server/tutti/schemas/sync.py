@@ -53,6 +53,10 @@ class SyncPushResult(ApiModel):
         description="The server's version of each record whose pushed change was older."
     )
     rejected_ids: list[UUID] = Field(description="Ids that belong to another user or kind.")
+    previous_revision: int = Field(description="The user's revision before this push.")
+    revision: int = Field(
+        description="The revision after it. A device at `previousRevision` can skip to it."
+    )
 
 
 class SyncPage(ApiModel):

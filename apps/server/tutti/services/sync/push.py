@@ -33,7 +33,7 @@ async def push_changes(
             change.data.synced_at = received_at
     changes = list({change.id: change for change in request.changes}.values())
     result = await context.database.run_transaction(_apply_changes, user_id, device_id, changes)
-    if len(result.newer_changes) + len(result.rejected_ids) < len(changes):
+    if result.revision > result.previous_revision:
         context.event_publisher.publish_event(user_id, SyncChangedEvent())
     return result
 
@@ -50,14 +50,13 @@ def _apply_changes(
 ) -> SyncPushResult:
     user = lock_user(session, user_id)
     records = find_records(session, [str(change.id) for change in changes])
-    result = SyncPushResult(newer_changes=[], rejected_ids=[])
-    accepted_changes = []
+    accepted_changes, newer_changes, rejected_ids = [], [], []
     for change in changes:
         record = records.get(str(change.id))
         if record and (record.user_id != user_id or record.kind != change.kind):
-            result.rejected_ids.append(change.id)
+            rejected_ids.append(change.id)
         elif newer_change := _find_newer_change(user, device_id, change, record):
-            result.newer_changes.append(newer_change)
+            newer_changes.append(newer_change)
         else:
             if record:
                 change.edited_at = max(change.edited_at, record.edited_at)
@@ -65,7 +64,12 @@ def _apply_changes(
     revisions = allocate_revisions(session, user_id, len(accepted_changes))
     changes_by_revision = dict(zip(revisions, accepted_changes, strict=True))
     write_changes(session, user_id, device_id, changes_by_revision, records.keys())
-    return result
+    return SyncPushResult(
+        newer_changes=newer_changes,
+        rejected_ids=rejected_ids,
+        previous_revision=revisions.start - 1,
+        revision=revisions.stop - 1,
+    )
 
 
 def _find_newer_change(
