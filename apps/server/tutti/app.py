@@ -19,6 +19,7 @@ from tutti.api import (
 from tutti.api.dependencies import acquire_text_job_slot, enforce_request_rate
 from tutti.api.error_responses import add_error_handlers
 from tutti.api.middleware.body_size_error import BodySizeErrorMiddleware
+from tutti.api.middleware.no_store import NoStoreMiddleware
 from tutti.api.middleware.request_logging import RequestLoggingMiddleware
 from tutti.core.plans import MEBIBYTE
 from tutti.schemas.errors import ErrorBody
@@ -46,6 +47,7 @@ def create_app(dependencies: Dependencies) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodySizeErrorMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     _include_routers(app)
     return app
 

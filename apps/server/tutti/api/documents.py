@@ -77,7 +77,6 @@ async def download_document_output(
     headers = {
         "Content-Disposition": format_content_disposition(output.file_name),
         "Content-Length": str(output.size_bytes),
-        "Cache-Control": "no-store",
         "X-Content-Type-Options": "nosniff",
     }
     chunks = await context.storage.open_file(output.file_key)
