@@ -10,6 +10,7 @@ SPANISH = (
     "El museo abre a las nueve y cierra a las seis, pero el jardín sigue abierto hasta el ocaso."
 )
 RUSSIAN = "Музей открывается в девять и закрывается в шесть, но сад открыт до заката."
+CODE = "for item in items: print(item.name, item.price, item.quantity)"
 DISOBEDIENT_OUTPUTS = {
     "poem": "Cae la lluvia lenta,\nsobre el tejado gris,\ny la tarde se ausenta.",
     "refusal": "I'm sorry, but I can't help with that request.",
@@ -62,6 +63,14 @@ def test_altered_protected_token_is_found(token, altered_token):
     assert find_fault(f"Mira {altered_token}.", source=f"See {token}.") == "lost_token"
 
 
+def test_copy_of_one_word_in_another_script_is_found_without_candidates():
+    assert find_fault("вокзал", source="вокзал") == "untranslated"
+
+
+def test_short_output_in_another_script_is_found_without_candidates():
+    assert find_fault("Где вокзал?", source="Where is the station?") == "wrong_script"
+
+
 def test_list_merged_into_one_line_is_found():
     fault = find_fault("Trae leche y pan", "Bring:\nmilk\nbread", candidates=["Trae:\nleche\npan"])
 
@@ -86,6 +95,15 @@ def test_list_merged_into_one_line_is_found():
         ("Save 20%, if a < b", "Ahorra un 20 %, si a es menor que b", "es", []),
         ("Go on. " * 40, "Sigue así. " * 40, "es", []),
         ("🎉 42", "🎉 42", "ru", []),
+        ("สถานีรถไฟอยู่ที่ไหน " * 500, "Where is the train station? " * 500, "en", []),
+        (CODE, CODE, "es", ["para artículo en artículos: imprimir(artículo.nombre)"]),
+        (f"Run:\n```\n{CODE}\n```", f"実行:\n```\n{CODE}\n```", "ja", []),
+        ("npm install", "npm install", "ja", []),
+        ("Angel Garcia", "Angel Garcia", "es", ["Ángel García"]),
+        ("brb, ttyl", "vuelvo enseguida, hablamos más tarde", "es", ["brb, ttyl"]),
+        (SOURCE, SPANISH, "es", ["El museo abre a las nueve."]),
+        ("Two Q&As; then lunch", "Dos debates; luego la comida", "es", []),
+        ("Moins 20 %d'ici demain", "20% off by tomorrow", "en", []),
     ],
     ids=[
         "dense script",
@@ -98,6 +116,15 @@ def test_list_merged_into_one_line_is_found():
         "symbols",
         "repetitive source",
         "no letters",
+        "repetitive source in a multi-byte script",
+        "source code",
+        "Markdown code block",
+        "command",
+        "respelled name",
+        "untranslated candidate",
+        "candidate that drops a clause",
+        "ampersand that starts no entity",
+        "percent sign that starts no placeholder",
     ],
 )
 def test_correct_translation_passes(source, output, target, candidates):
@@ -108,6 +135,15 @@ def test_term_that_the_glossary_keeps_is_not_an_untranslated_copy():
     glossary = {"Blue Sky": "Blue Sky"}
 
     assert find_fault("Blue Sky", "Blue Sky", "ru", ["Голубое небо"], glossary) is None
+
+
+async def test_sentence_that_two_national_standards_share_passes(stub, get_result):
+    text = "Muzej se otvara u devet sati."
+    stub.set_engine("gemini", output_text=text)
+
+    result = await get_result(text, "sr-Latn", source_lang="hr", engine_mode="gemini")
+
+    assert result.combined_text == text
 
 
 def test_unchanged_document_segment_passes():

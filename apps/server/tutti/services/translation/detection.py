@@ -5,6 +5,8 @@ from tutti.services.translation.scripts import count_script_characters
 
 # Engines report a bare `pt` for both variants, and the text's letters do not tell them apart.
 _UNDETECTABLE_VARIANT_CODES = frozenset({"pt-BR", "pt-PT"})
+# Standards of one macrolanguage, in which a whole sentence can be identical.
+_MACROLANGUAGE_CODES = {"bs": "hbs", "hr": "hbs", "sr": "hbs", "id": "ms", "yue": "zh"}
 
 
 class SourceLanguage:
@@ -37,11 +39,11 @@ class SourceLanguage:
         )
 
     def is_variant_of(self, target: Language) -> bool:
-        """Whether source and target differ at most in region."""
+        """Whether source and target differ at most in region or national standard."""
         language = self.language
         if language is None or language.script != target.script:
             return False
-        return language.code.split("-")[0] == target.code.split("-")[0]
+        return _get_macrolanguage_code(language) == _get_macrolanguage_code(target)
 
 
 def select_script_variant(language: Language, text: str) -> Language:
@@ -55,6 +57,11 @@ def select_script_variant(language: Language, text: str) -> Language:
         if simplified_count != traditional_count:
             return LANGUAGES["zh-Hans" if simplified_count > traditional_count else "zh-Hant"]
     return language
+
+
+def _get_macrolanguage_code(language: Language) -> str:
+    primary_subtag = language.code.split("-")[0]
+    return _MACROLANGUAGE_CODES.get(primary_subtag, primary_subtag)
 
 
 def _count_encodable_ideographs(text: str, encoding: str) -> int:

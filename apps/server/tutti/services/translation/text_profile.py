@@ -1,5 +1,6 @@
 """Measurements of a text that output validation compares. Each is computed on first use."""
 
+import html
 import re
 import zlib
 from functools import cached_property
@@ -18,11 +19,17 @@ _CHARACTER_WEIGHTS = (
 )
 _WEIGHTED_CHARACTER_PATTERN = re.compile("[\u1200-\u167f\u3040-\ud7a3]")
 _WORD_PATTERN = regex.compile(r"\p{Alphabetic}+")
+_MARKDOWN_CODE_PATTERN = re.compile("```[^`]*```|`[^`\n]+`")
+# A call, index, snake_case or dotted name, an assignment, a brace, or a command-line option.
+_CODE_SYNTAX_PATTERN = re.compile(r"[A-Za-z][(\[_]|[a-z]\.[a-z]{2}|[={}]|^--?[a-z]")
+_MIN_CODE_TOKEN_SHARE = 0.2
+# With fewer lowercase words, a text may be a name or a term that stays as it is.
+_MIN_PROSE_WORD_COUNT = 4
 _SAMPLE_WINDOW_COUNT = 16
 _SAMPLE_WINDOW_LENGTH = 24
 _PROBE_LENGTH = 8
-_COPY_PREFIX_LENGTH = 128
-_MIN_COPY_PREFIX_SIMILARITY = 0.7
+_PREFIX_LENGTH = 128
+_MIN_PREFIX_SIMILARITY = 0.7
 _MIN_COPY_SIMILARITY = 0.9
 
 
@@ -54,12 +61,26 @@ class TextProfile:
 
     @property
     def protected_tokens(self) -> list[str]:
-        return self._parts[1::2]
+        """The tokens to copy. `&As;` in `Q&As;` has an entity's form, but is not one."""
+        tokens = self._parts[1::2]
+        return [token for token in tokens if token[0] != "&" or html.unescape(token) != token]
 
     @cached_property
     def words(self) -> list[str]:
-        """The runs of letters outside protected tokens."""
+        """The runs of letters outside protected tokens and Markdown code."""
         return _WORD_PATTERN.findall(self._free_text)
+
+    @property
+    def is_prose(self) -> bool:
+        return sum(1 for word in self.words if word == word.lower()) >= _MIN_PROSE_WORD_COUNT
+
+    @cached_property
+    def is_source_code(self) -> bool:
+        tokens = self._free_text.split()
+        code_tokens = [
+            token for token in tokens if token.isascii() and _CODE_SYNTAX_PATTERN.search(token)
+        ]
+        return len(code_tokens) > _MIN_CODE_TOKEN_SHARE * len(tokens)
 
     @cached_property
     def letters(self) -> str:
@@ -81,11 +102,14 @@ class TextProfile:
         letters = "".join(_WORD_PATTERN.findall(sample))
         return 1 - _compute_weighted_length(foreign_letters) / _compute_weighted_length(letters)
 
+    def has_similar_prefix(self, other: "TextProfile") -> bool:
+        prefixes = self.text[:_PREFIX_LENGTH], other.text[:_PREFIX_LENGTH]
+        return _are_similar(*prefixes, _MIN_PREFIX_SIMILARITY)
+
     def is_copy_of(self, source: "TextProfile") -> bool:
         """Whether the letters are nearly those of `source`. Most texts differ in their prefixes."""
-        prefixes = self.text[:_COPY_PREFIX_LENGTH], source.text[:_COPY_PREFIX_LENGTH]
         return (
-            _are_similar(*prefixes, _MIN_COPY_PREFIX_SIMILARITY)
+            self.has_similar_prefix(source)
             and bool(source.letters)
             and _are_similar(self.letters, source.letters, _MIN_COPY_SIMILARITY)
         )
@@ -96,7 +120,7 @@ class TextProfile:
 
     @property
     def _free_text(self) -> str:
-        return " ".join(self._parts[::2])
+        return _MARKDOWN_CODE_PATTERN.sub(" ", " ".join(self._parts[::2]))
 
 
 def _sample_text(text: str) -> str:

@@ -6,12 +6,13 @@ are more lenient, because there is less evidence and no other text to fall back 
 
 import re
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import StrEnum
 from statistics import median
 
 from tutti.core.languages import Language
 from tutti.services.translation.protected_tokens import ENTITY
+from tutti.services.translation.scripts import extract_foreign_letters
 from tutti.services.translation.text_profile import TextProfile
 
 
@@ -49,9 +50,10 @@ _MAX_LIST_LINE_LENGTH = 100
 _EXTRA_TEXT_RATIO = 1.25
 _MIN_REPETITION_LENGTH = 60
 _MIN_DENSITY_RATIO = 0.4
-_CODE_CHARACTER_PATTERN = re.compile(r"[0-9$#/_=+]")
-# With fewer lowercase words, a text may be a name or a term that stays as it is.
-_MIN_PROSE_WORD_COUNT = 4
+# Below this the source is a loop itself, and its density depends only on its encoding.
+_MIN_SOURCE_DENSITY = 0.1
+_IDENTIFIER_CHARACTER_PATTERN = re.compile(r"[0-9$#/_=+]")
+_MIN_FOREIGN_WORD_LENGTH = 3
 _MAX_SCRIPT_SHARE_DEFICIT = 0.35
 _MIN_SCRIPT_SHARE = 0.3
 _MIN_UNRELATED_LENGTH = 35
@@ -123,6 +125,11 @@ class _Comparison:
     def find_wording_fault(self) -> OutputFault | None:
         if self.output.is_copy_of(self.source):
             return OutputFault.UNTRANSLATED if self._needs_translation() else None
+        # A candidate that left the text untranslated is no evidence of a translation's form.
+        translations = [item for item in self.candidates if not item.is_copy_of(self.source)]
+        return replace(self, candidates=translations)._find_translation_fault()
+
+    def _find_translation_fault(self) -> OutputFault | None:
         if self._has_repetition():
             return OutputFault.REPETITION
         if fault := self._find_length_fault():
@@ -150,18 +157,38 @@ class _Comparison:
         return self.output.weighted_length > self._get_expected_length() * _EXTRA_TEXT_RATIO
 
     def _needs_translation(self) -> bool:
-        if self.allows_copy or any(profile.is_copy_of(self.source) for profile in self.candidates):
+        source = self.source
+        if self.allows_copy or source.is_source_code:
             return False
-        if _is_prose(self.source):
+        if any(candidate.is_copy_of(source) for candidate in self.candidates):
+            return False
+        if source.is_prose:
             return True
-        # A short text in capitals, or with digits or symbols, may be an acronym, a unit or a code.
-        is_code = self.source.text.isupper() or _CODE_CHARACTER_PATTERN.search(self.source.text)
-        return bool(self.candidates) and not is_code
+        # A short text in capitals, or with digits or symbols, may be an acronym, a unit or an id.
+        if source.text.isupper() or _IDENTIFIER_CHARACTER_PATTERN.search(source.text):
+            return False
+        return not self._is_respelled_name() if self.candidates else self._is_foreign_word()
+
+    def _is_respelled_name(self) -> bool:
+        return self.source.text.istitle() and any(
+            candidate.has_similar_prefix(self.source) for candidate in self.candidates
+        )
+
+    def _is_foreign_word(self) -> bool:
+        """Other scripts borrow names, which have capitals, and commands, which are ASCII."""
+        text = self.source.text
+        return (
+            text == text.lower()
+            and not self.source.letters.isascii()
+            and self.source.weighted_length >= _MIN_FOREIGN_WORD_LENGTH
+            and self.source.compute_script_share(self.target.script) == 0
+        )
 
     def _has_repetition(self) -> bool:
         if (
             self.output.weighted_length < _MIN_REPETITION_LENGTH
             or not self.output.has_recurring_middle
+            or self.source.information_density < _MIN_SOURCE_DENSITY
         ):
             return False
         return (
@@ -174,7 +201,9 @@ class _Comparison:
     def _find_length_fault(self) -> OutputFault | None:
         bounds = _BOUNDS_AGAINST_CANDIDATES if self.candidates else _BOUNDS_AGAINST_SOURCE
         expected_length = self._get_expected_length()
-        if self.output.weighted_length > expected_length * bounds.max_ratio + bounds.margin:
+        # NMT engines drop sentences, so the source's length is never too long.
+        full_length = max(expected_length, self.source.weighted_length)
+        if self.output.weighted_length > full_length * bounds.max_ratio + bounds.margin:
             return OutputFault.TOO_LONG
         if self.output.weighted_length < (expected_length - bounds.margin) * bounds.min_ratio:
             return OutputFault.TOO_SHORT
@@ -186,9 +215,16 @@ class _Comparison:
         if share >= 1 - _MAX_SCRIPT_SHARE_DEFICIT:
             return False
         if not self.candidates:
-            return share < _MIN_SCRIPT_SHARE and _is_prose(self.output)
+            return share < _MIN_SCRIPT_SHARE and not self._is_borrowed_latin_text()
         expected_share = min(profile.compute_script_share(script) for profile in self.candidates)
         return share < expected_share - _MAX_SCRIPT_SHARE_DEFICIT
+
+    def _is_borrowed_latin_text(self) -> bool:
+        """Whether the letters outside the target's script may be names, terms or source code."""
+        foreign_letters = extract_foreign_letters(self.output.letters, self.target.script)
+        if extract_foreign_letters(foreign_letters, "Latn"):
+            return False
+        return self.source.is_source_code or not self.output.is_prose
 
     def _is_unrelated(self) -> bool:
         """Whether the output is longer than the candidates and shares almost nothing with them."""
@@ -200,10 +236,6 @@ class _Comparison:
         return shared_count < _MIN_NGRAM_OVERLAP * min(
             len(self.output.ngrams), len(candidate_ngrams)
         )
-
-
-def _is_prose(profile: TextProfile) -> bool:
-    return sum(1 for word in profile.words if word == word.lower()) >= _MIN_PROSE_WORD_COUNT
 
 
 def _remove_terms(text: str, terms: Iterable[str]) -> str:
