@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlalchemy.exc import OperationalError
 
@@ -34,6 +36,41 @@ def test_failed_resend_keeps_the_good_result(client, stub, user):
     resent_job = post_translation(client, user.headers, jobId=job["id"], engineMode="gemini").json()
 
     assert resent_job["results"] == job["results"]
+
+
+def test_resend_with_a_failed_ai_step_keeps_the_combined_result(client, stub, user):
+    job = post_translation(client, user.headers).json()
+    stub.set_engine("combiner", mode="blocked")
+
+    resent_job = post_translation(client, user.headers, jobId=job["id"]).json()
+
+    assert (resent_job["status"], resent_job["results"]) == ("done", job["results"])
+
+
+def test_resend_keeps_the_engine_that_the_user_chose(client, user):
+    job = post_translation(client, user.headers).json()
+    [result] = job["results"]
+    gemini_text = result["engineOutputs"][-1]["text"]
+    result.update(chosenEngine="gemini", combinedText=gemini_text)
+    push_changes(client, user, build_change(job, job["id"], kind="job"))
+
+    [new_result] = post_translation(client, user.headers, jobId=job["id"]).json()["results"]
+
+    assert (new_result["chosenEngine"], new_result["combinedText"]) == ("gemini", gemini_text)
+
+
+def test_job_that_runs_during_a_data_deletion_is_not_stored(client, user, monkeypatch):
+    translate_text = runner.translate_text
+
+    async def translate_after_deletion(*arguments):
+        await asyncio.to_thread(client.post, "/account/data-deletion", headers=user.headers)
+        return await translate_text(*arguments)
+
+    monkeypatch.setattr(runner, "translate_text", translate_after_deletion)
+
+    post_translation(client, user.headers)
+
+    assert pull_data(client, user) == []
 
 
 def test_resend_keeps_the_favourite(client, user):

@@ -54,7 +54,9 @@ def test_overlapping_terms_cannot_dwarf_a_short_text():
 
 
 def test_translation_inside_a_compound_counts_as_applied():
-    assert find_unapplied_terms({"invoice": "Rechnung"}, "Die Schlussrechnung ist da.") == []
+    text = "Die Schlussrechnung ist da."
+
+    assert find_unapplied_terms({"invoice": "Rechnung"}, [text]) == {text: []}
 
 
 @pytest.mark.parametrize("name", ["gemini", "qianfan", "combiner"])

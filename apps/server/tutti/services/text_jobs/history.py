@@ -1,5 +1,6 @@
 """Keeps a signed-in user's text jobs as sync records."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam
@@ -8,12 +9,16 @@ from sqlmodel import Session, col, select
 from tutti.core.clock import get_utc_now
 from tutti.core.errors import ErrorCode, ServiceError
 from tutti.models.sync_record import SyncRecord
+from tutti.models.user import User
 from tutti.schemas.sync import JobChange
 from tutti.schemas.translation import JobStatus, TranslationJob
 from tutti.services.sync.records import allocate_revisions, write_changes
-from tutti.services.translation.status import compute_job_status
+from tutti.services.text_jobs.resend import merge_attempts
 
 _SELECT_RECORD = select(SyncRecord).where(col(SyncRecord.id) == bindparam("job_id"))
+_SELECT_ERASURE_TIME = select(User.deletion_requested_at).where(
+    col(User.id) == bindparam("user_id")
+)
 
 
 def find_own_job_record(session: Session, user_id: str | None, job_id: UUID) -> SyncRecord | None:
@@ -29,9 +34,10 @@ def store_job(session: Session, user_id: str, job: TranslationJob) -> Translatio
     [revision] = allocate_revisions(session, user_id, 1)
     record = find_own_job_record(session, user_id, job.id)
     if record and record.data:
-        job = _merge_attempts(TranslationJob.model_validate_json(record.data), job)
-    was_deleted_meanwhile = record and not record.data and record.edited_at > job.created_at
-    if job.status is JobStatus.FAILED or was_deleted_meanwhile:
+        job = merge_attempts(TranslationJob.model_validate_json(record.data), job)
+    elif _was_deleted_since(session, user_id, record, job.created_at):
+        return job
+    if job.status is JobStatus.FAILED:
         return job
     now = get_utc_now()
     job = job.model_copy(update={"synced_at": now})
@@ -40,31 +46,11 @@ def store_job(session: Session, user_id: str, job: TranslationJob) -> Translatio
     return job
 
 
-def _merge_attempts(stored_job: TranslationJob, new_job: TranslationJob) -> TranslationJob:
-    """Keep the stored result of each target that failed in `new_job`."""
-    results = new_job.results
-    if stored_job.source_text == new_job.source_text:
-        stored_results = {
-            result.target_lang: result for result in stored_job.results if result.combined_text
-        }
-        results = [
-            result if result.combined_text else stored_results.get(result.target_lang, result)
-            for result in results
-        ]
-    return new_job.model_copy(
-        update={
-            "results": results,
-            "status": compute_job_status(results),
-            "detected_lang": new_job.detected_lang or _get_earlier_detection(stored_job, new_job),
-            "favourite": stored_job.favourite,
-            "created_at": stored_job.created_at,
-        }
-    )
-
-
-def _get_earlier_detection(stored_job: TranslationJob, new_job: TranslationJob) -> str | None:
-    is_same_source = (
-        stored_job.source_text == new_job.source_text
-        and stored_job.source_lang == new_job.source_lang
-    )
-    return stored_job.detected_lang if is_same_source else None
+def _was_deleted_since(
+    session: Session, user_id: str, record: SyncRecord | None, start_time: datetime
+) -> bool:
+    """Whether the user deleted the job, or requested data deletion, while it was running."""
+    if record and not record.data and record.edited_at > start_time:
+        return True
+    erased_at = session.connection().execute(_SELECT_ERASURE_TIME, {"user_id": user_id}).scalar()
+    return erased_at is not None and erased_at > start_time

@@ -66,12 +66,28 @@ def resolve_terms(terms: Iterable[GlossaryTerm], target: Language) -> dict[str, 
     }
 
 
-def find_unapplied_terms(glossary: Mapping[str, str], translated_text: str) -> list[str]:
-    """Return the terms whose required translation is missing. It may be part of a compound."""
-    if all(required in translated_text for required in glossary.values()):
+def find_unapplied_terms(
+    glossary: Mapping[str, str], translated_texts: Iterable[str]
+) -> dict[str, list[str]]:
+    """Return, for each distinct text, the terms whose required translation it lacks."""
+    return {text: _find_missing_terms(glossary, text) for text in set(translated_texts)}
+
+
+def _find_missing_terms(glossary: Mapping[str, str], text: str) -> list[str]:
+    """A required translation counts as present also inside a compound."""
+    if all(required in text for required in glossary.values()):
         return []
-    folded_text = _fold_text(translated_text)
-    return [term for term, required in glossary.items() if _fold_text(required) not in folded_text]
+    folded_text = _fold_text(text)
+    return [
+        term
+        for term, required in glossary.items()
+        if not _contains_substring(folded_text, _fold_text(required))
+    ]
+
+
+def _contains_substring(text: str, substring: str) -> bool:
+    # A scan for one character is many times faster, and rules out a term in another script.
+    return substring[:1] in text and substring in text
 
 
 def _fold_text(text: str) -> str:

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from uuid import UUID, uuid5
 
 from tutti.schemas.translation import (
-    ChosenEngine,
     EngineMode,
     EngineOutput,
     OptionName,
@@ -23,21 +22,29 @@ def build_result(
     """Choose the AI step's output, or else the first successful one of `calls`."""
     engine_outputs = [_build_output(job, call, call.engine.name) for call in calls]
     combiner_output = _build_output(job, combiner_call, "combined") if combiner_call else None
-    outputs = [combiner_output, *engine_outputs]
-    chosen_output = next((output for output in outputs if output and not output.error), None)
-    chosen_engine: ChosenEngine = chosen_output.engine if chosen_output else "none"
-    notes = chosen_output or OutputNotes()
-    return TranslationResult(
+    outputs = [
+        output for output in (combiner_output, *engine_outputs) if output and not output.error
+    ]
+    terms_by_text = find_unapplied_terms(job.options.glossary, (output.text for output in outputs))
+    for output in outputs:
+        output.unapplied_terms = terms_by_text[output.text]
+    result = TranslationResult(
         id=_derive_result_id(job),
         job_id=job.job_id,
         target_lang=job.target.code,
-        combined_text=chosen_output.text if chosen_output else "",
-        chosen_engine=chosen_engine,
+        combined_text="",
+        chosen_engine="none",
         engine_outputs=engine_outputs,
         combiner_output=combiner_output,
-        pronunciation=notes.pronunciation,
-        unapplied_options=notes.unapplied_options,
-        unapplied_terms=notes.unapplied_terms,
+    )
+    return apply_output(result, outputs[0]) if outputs else result
+
+
+def apply_output(result: TranslationResult, output: EngineOutput) -> TranslationResult:
+    """Return `result` with the text and notes of `output`."""
+    notes = {name: getattr(output, name) for name in OutputNotes.model_fields}
+    return result.model_copy(
+        update={**notes, "combined_text": output.text, "chosen_engine": output.engine}
     )
 
 
@@ -67,7 +74,6 @@ def _build_output(job: TargetJob, call: EngineCall, engine: EngineMode) -> Engin
         error=None,
         pronunciation=call.translation.pronunciation,
         unapplied_options=_find_unapplied_options(job, call),
-        unapplied_terms=find_unapplied_terms(job.options.glossary, call.translation.text),
     )
 
 
