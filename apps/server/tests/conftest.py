@@ -80,9 +80,10 @@ def create_client(settings, storage_settings, stub):
     with ExitStack() as stack:
 
         def create(engine_overrides=None, **overrides):
+            engine_overrides = {"engine_retry_backoff_seconds": 0.001, **(engine_overrides or {})}
             dependencies = Dependencies(
                 settings.model_copy(update=overrides),
-                create_stub_engine_settings(stub.url, **(engine_overrides or {})),
+                create_stub_engine_settings(stub.url, **engine_overrides),
                 storage_settings,
                 FakePurchaseVerifier(),
             )

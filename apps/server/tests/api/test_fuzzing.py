@@ -68,6 +68,12 @@ def api_url(stack):
 
 
 @pytest.fixture(scope="module")
+def http_client(api_url):
+    with httpx2.Client(base_url=api_url) as client:
+        yield client
+
+
+@pytest.fixture(scope="module")
 def create_session_headers(stack):
     """Each request gets a new account, because some routes end the session."""
     with closing(Database(stack.settings)) as database:
@@ -90,11 +96,11 @@ def test_generated_request_causes_no_server_error(case, api_url, create_session_
 @QUICK_RUN
 @pytest.mark.parametrize("suffix", ["\x00", "\ud800"], ids=["nul", "lone_surrogate"])
 def test_suffix_in_generated_text_causes_no_server_error(
-    case, api_url, create_session_headers, suffix
+    case, http_client, create_session_headers, suffix
 ):
-    response = httpx2.request(
+    response = http_client.request(
         case.method,
-        api_url + case.formatted_path,
+        case.formatted_path,
         content=json.dumps(append_to_text(case.body, suffix), default=str),
         headers=create_session_headers() | {"content-type": "application/json"},
     )
