@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -6,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AccountOverlays } from './components/AccountOverlays';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { StartupFailure } from './components/StartupFailure';
+import { RecoveryScreen } from './components/RecoveryScreen';
 import { ThemeProvider } from './components/ThemeProvider';
 import { RootToastHost } from './components/ToastHost';
 import { useAppStartup } from './hooks/useAppStartup';
@@ -35,7 +36,12 @@ export function App({ services, accountFooter }: AppProps) {
               {status === 'ready' ? (
                 <AppNavigation accountFooter={accountFooter} />
               ) : (
-                <StartupFailure onRetry={retryStartup} />
+                <RecoveryScreen
+                  icon={DatabaseZap}
+                  title="Tutti couldn’t open your data"
+                  message="Nothing has been deleted. Check that your phone has some free storage, then try again."
+                  action={{ label: 'Try again', onPress: retryStartup }}
+                />
               )}
             </ErrorBoundary>
             <RootToastHost />

@@ -6,16 +6,12 @@ import { onInterstitialDue, recordInterstitial } from '../stores/adStore';
 import { useSessionStore, type SignOutReason } from '../stores/sessionStore';
 import { useSignInStore } from '../stores/signInStore';
 import { showToast, useToastStore } from '../stores/toastStore';
+import { selectIsSheetOpen } from './Sheet';
 
 const SIGN_OUT_MESSAGES: Record<SignOutReason, string> = {
   expired: 'You’ve been signed out. Sign in again to keep syncing.',
   account_deleted: 'Your account has been deleted.',
 };
-
-/** The app has one toast host, and every open sheet adds another. */
-function selectIsSheetOpen({ hostIds }: { hostIds: string[] }): boolean {
-  return hostIds.length > 1;
-}
 
 /** Reopens the screen on which the sign-in began, when its link launched the app. */
 function useLaunchRoute(): void {

@@ -55,7 +55,8 @@ export function Button({
       style={[isCompact ? styles.compact : styles.regular, { backgroundColor }, style]}
       {...touchableProps}
     >
-      <View style={[styles.content, isLoading && styles.hidden]}>
+      {/* A change of opacity reparents a collapsable view's children, which Android forbids on a closing screen. */}
+      <View collapsable={false} style={[styles.content, isLoading && styles.hidden]}>
         {Icon && <Icon size={18} color={theme.colors[color]} />}
         <AppText variant="cardTitle" color={color} isCentered style={styles.label}>
           {label}

@@ -1,6 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { showToast } from '../stores/toastStore';
@@ -41,10 +40,9 @@ export function EditorScreen({
     }
   }
 
-  usePreventRemove(hasChanges && status !== 'finished', ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges && status !== 'finished', ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   useEffect(() => {
     if (status === 'finished') navigation.goBack();

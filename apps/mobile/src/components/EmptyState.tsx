@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   message: string;

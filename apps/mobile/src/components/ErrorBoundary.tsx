@@ -1,32 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { reportCrash } from '../stores/crashReportStore';
 import { useTranslationStore } from '../stores/translationStore';
-import { createThemedStyles } from '../theme';
-import { EmptyState } from './EmptyState';
+import { RecoveryScreen } from './RecoveryScreen';
 
 interface ErrorBoundaryState {
   hasCrashed: boolean;
-}
-
-function RecoveryScreen({ onRestart }: { onRestart: () => void }) {
-  const styles = useStyles();
-  return (
-    <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={TriangleAlert}
-          hue="orange"
-          title="Something went wrong"
-          message="Your history and the text you were translating are still on this phone."
-          action={{ label: 'Restart Tutti', onPress: onRestart }}
-        />
-      </ScrollView>
-    </SafeAreaView>
-  );
 }
 
 /** Reports a rendering error, and offers to mount its children again. */
@@ -45,11 +25,13 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   override render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
-    return <RecoveryScreen onRestart={() => this.setState({ hasCrashed: false })} />;
+    return (
+      <RecoveryScreen
+        icon={TriangleAlert}
+        title="Something went wrong"
+        message="Your history and the text you were translating are still on this phone."
+        action={{ label: 'Restart Tutti', onPress: () => this.setState({ hasCrashed: false }) }}
+      />
+    );
   }
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1 },
-}));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { useNetworkStore } from '../stores/networkStore';
@@ -10,11 +11,13 @@ export function OfflineBanner({
   message?: string;
 }) {
   const { isOffline, isConnected, checkConnection } = useNetworkStore();
+  const isFocused = useIsFocused();
   if (!isOffline) return null;
   return (
     <Banner
       icon={WifiOff}
       message={message}
+      isAnnounced={isFocused}
       action={isConnected ? { label: 'Reconnect', onPress: checkConnection } : undefined}
     />
   );

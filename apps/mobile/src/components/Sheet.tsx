@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -32,12 +32,21 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Reads the toast store: the app has one toast host, and every open sheet or tooltip adds one. */
+export function selectIsSheetOpen({ hostIds }: { hostIds: string[] }): boolean {
+  return hostIds.length > 1;
+}
+
 export function Sheet({ onDismissed, ...panelProps }: SheetProps) {
   const { visible, onClose } = panelProps;
   // The modal stays presented until the exit animation ends.
   const [isPresented, setIsPresented] = useState(visible);
   if (visible && !isPresented) setIsPresented(true);
   const isClosing = isPresented && !visible;
+
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
 
   const dismissModal = useEffectEvent(() => {
     setIsPresented(false);

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme, type ColorName } from '../theme';
 
@@ -10,5 +10,10 @@ interface SpinnerProps {
 
 export function Spinner({ label, color = 'secondaryText' }: SpinnerProps) {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} aria-hidden={!label} color={colors[color]} />;
+  // The native ActivityIndicator ignores aria-* props.
+  return (
+    <View accessible={Boolean(label)} aria-hidden={!label} role="progressbar" aria-label={label}>
+      <ActivityIndicator aria-hidden importantForAccessibility="no" color={colors[color]} />
+    </View>
+  );
 }

@@ -7,7 +7,7 @@ import { createThemedStyles, iconSize, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export type SwipeableRowProps = Pick<
+type SwipeableRowProps = Pick<
   PressableProps,
   'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
 >;

@@ -8,6 +8,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { getFocusedTab, navigationRef } from '../navigation/navigationRef';
 import { hideToast, registerToastHost, useToastStore, type Toast } from '../stores/toastStore';
 import { ANIMATION_DURATION_MS, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
@@ -20,19 +21,40 @@ function getDurationMs({ message, action }: Toast): number {
   return (action ? 5000 : 1500) + message.length * 50;
 }
 
-/** Shows the current toast while no other host is mounted above it. */
-export function ToastHost() {
+/** Returns the current toast while no other host is mounted above the caller. */
+function useHostedToast(): Toast | null {
   const hostId = useId();
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-  const flashMessage = useRef<FlashMessage>(null);
-
   useEffect(() => registerToastHost(hostId), [hostId]);
+  return useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+}
+
+/** Shows toasts inside a `Modal`, which covers the root host. */
+export function ToastHost() {
+  const toast = useHostedToast();
+  return toast && <ToastMessage toast={toast} />;
+}
+
+export function RootToastHost() {
+  const toast = useHostedToast();
+  if (!toast) return null;
+
+  // iOS presents modal screens above the root view. An overlay covers only the screens that were
+  // presented before it mounted, and mounting it moves VoiceOver's focus.
+  const needsOverlay = Platform.OS === 'ios' && navigationRef.isReady() && !getFocusedTab();
+  if (!needsOverlay) return <ToastMessage toast={toast} />;
+  return (
+    <FullWindowOverlay key={toast.message} unstable_accessibilityContainerViewIsModal={false}>
+      <ToastMessage toast={toast} />
+    </FullWindowOverlay>
+  );
+}
+
+function ToastMessage({ toast }: { toast: Toast }) {
+  const flashMessage = useRef<FlashMessage>(null);
   useEffect(() => {
-    if (!toast) return;
     flashMessage.current?.showMessage({ message: toast.message, duration: getDurationMs(toast) });
   }, [toast]);
 
-  if (!toast) return null;
   return (
     <FlashMessage
       ref={flashMessage}
@@ -42,16 +64,6 @@ export function ToastHost() {
       MessageComponent={ToastContent}
       onHide={hideToast}
     />
-  );
-}
-
-/** The app's own host. iOS presents modal screens above the root view, so it needs an overlay. */
-export function RootToastHost() {
-  if (Platform.OS !== 'ios') return <ToastHost />;
-  return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      <ToastHost />
-    </FullWindowOverlay>
   );
 }
 

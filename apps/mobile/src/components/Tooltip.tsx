@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Modal, Pressable, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, radius, spacing } from '../theme';
 import { AppText } from './AppText';
+import { ToastHost } from './ToastHost';
 
 const DISPLAY_DURATION_MS = 6_000;
 const BUBBLE_WIDTH = 264;
@@ -26,7 +27,7 @@ export function Tooltip({ visible, message, onClose, children }: TooltipProps) {
   const closeTooltip = useEffectEvent(onClose);
   useAnnouncement(visible ? message : null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!visible) return;
     anchorRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
     const timeoutId = setTimeout(() => closeTooltip(), DISPLAY_DURATION_MS);
@@ -48,6 +49,7 @@ export function Tooltip({ visible, message, onClose, children }: TooltipProps) {
         <Pressable role="button" onPress={onClose} style={styles.backdrop}>
           <Bubble anchor={anchor} message={message} />
         </Pressable>
+        <ToastHost />
       </Modal>
     </View>
   );

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import type { Services } from '../services/types';
 import { reportCrash } from '../stores/crashReportStore';
 import { startApp } from '../stores/startApp';
+import { showToast } from '../stores/toastStore';
 
 void preventAutoHideAsync();
 
@@ -20,6 +21,8 @@ export function useAppStartup(services: Services) {
       },
       (error: unknown) => {
         setStatus('failed');
+        if (attemptIndex > 0)
+          showToast('That didn’t work. Restart your phone and try again.', { kind: 'error' });
         void reportCrash(error);
       },
     );

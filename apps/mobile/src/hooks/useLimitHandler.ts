@@ -1,10 +1,17 @@
 import { useCallback } from 'react';
 
+import { ApiError } from '../api/errors';
+import type { LimitName } from '../api/types';
 import type { PaywallReason } from '../navigation/types';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { showToast } from '../stores/toastStore';
 import { useUsageStore } from '../stores/usageStore';
 import { getLimitMessage } from '../utils/errorMessages';
+
+/** Returns the plan limit for which the server refused a request, or null for any other error. */
+export function findLimitName(error: unknown): LimitName | null {
+  return error instanceof ApiError ? error.limitName : null;
+}
 
 /** Returns the handler of a plan limit: the Paywall on the free plan, a message on Premium. */
 export function useLimitHandler(): (reason: PaywallReason) => void {

@@ -69,13 +69,21 @@ describe('signing out', () => {
     );
   });
 
-  test('warns about unsynced changes, and works offline', async () => {
+  async function startOfflineSignOut() {
     const { api, services } = await renderAccountTab({ user });
     failRoute(api, 'POST /auth/sign-out', 'offline');
     act(() => services.network.setConnected(false));
     await saveJob();
     await pressButton('Sign out');
+  }
+
+  test('warns about unsynced changes', async () => {
+    await startOfflineSignOut();
     expectText('1 change hasn’t synced');
+  });
+
+  test('works offline', async () => {
+    await startOfflineSignOut();
     await pressMenuRow('Sign out anyway');
     expectText('Guest');
   });

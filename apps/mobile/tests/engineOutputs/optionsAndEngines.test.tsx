@@ -51,9 +51,13 @@ describe('engines list', () => {
     expect(getRow('google').getByText('Translated by Google')).toBeOnTheScreen();
   });
 
-  test('words an engine’s error, and Retry resends the job', async () => {
-    const { api } = await openEngines();
+  test('shows an engine’s error in plain words', async () => {
+    await openEngines();
     expect(getRow('azure').getByText('Didn’t answer in time')).toBeOnTheScreen();
+  });
+
+  test('Retry on a failed engine resends the job', async () => {
+    const { api } = await openEngines();
     await pressButton('Retry Azure');
     const [firstRequest, secondRequest] = getSentJobs(api);
     expect(secondRequest).toEqual(firstRequest);

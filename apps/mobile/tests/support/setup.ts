@@ -19,7 +19,8 @@ jest.mock('zustand', () => jest.requireActual('./zustandMock'));
 // Drawing the icons' paths is a large part of every render.
 jest.mock('react-native-svg', () => {
   const names = ['Svg', 'Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
-  const components = Object.fromEntries(names.map((name) => [name, name]));
+  const gradientNames = ['Defs', 'LinearGradient', 'Stop'];
+  const components = Object.fromEntries([...names, ...gradientNames].map((name) => [name, name]));
   return { __esModule: true, default: 'Svg', ...components };
 });
 

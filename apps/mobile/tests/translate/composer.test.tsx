@@ -4,7 +4,7 @@ import { ApiError } from '../../src/api/errors';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { lightTheme } from '../../src/theme';
-import { buildAccount, buildUsage } from '../fakes/fixtures';
+import { buildAccount, buildResult, buildUsage } from '../fakes/fixtures';
 import { flushPromises, getButton, pressButton, renderApp } from '../support/renderApp';
 import {
   answerJobs,
@@ -148,6 +148,20 @@ describe('languages', () => {
     await pressButton('Source language: English · detected');
     await pickLanguage('German');
     expect(getSentJobs(api).map((job) => job.sourceLang)).toEqual(['auto', 'de']);
+  });
+
+  test('a "Same language" card translates its text again from the corrected language', async () => {
+    const { api } = await renderApp();
+    const result = buildResult({
+      targetLang: 'en',
+      chosenEngine: 'same_language',
+      engineOutputs: [],
+    });
+    answerJobs(api, { detectedLang: 'en', results: [result] });
+    await translateText('Gift', ['en']);
+    await pressButton('Wrong language?');
+    await pickLanguage('German');
+    expect(getSentJobs(api)[1]).toMatchObject({ sourceText: 'Gift', sourceLang: 'de' });
   });
 });
 

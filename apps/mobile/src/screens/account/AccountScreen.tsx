@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '../../components/AppText';
 import { ScrollScreen } from '../../components/ScrollScreen';
@@ -11,8 +13,11 @@ import { TranslationSection } from './TranslationSection';
 import { UsageCard } from './UsageCard';
 
 export function AccountScreen({ footer }: { footer?: ReactNode }) {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
-    <ScrollScreen>
+    <ScrollScreen ref={scrollViewRef}>
       <ProfileCard />
       <UsageCard />
       <TranslationSection />

@@ -10,7 +10,7 @@ import type { EngineName } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { useUsageStore } from '../../stores/usageStore';
+import { useOfferedEngines } from '../../hooks/useOfferedEngines';
 import { PolicyCard } from './PolicyCard';
 import { PolicyPage } from './PolicyPage';
 
@@ -23,7 +23,7 @@ const VENDORS: Record<EngineName, { name: string; dataUse: string }> = {
 };
 
 function VendorSection() {
-  const engines = useUsageStore((state) => state.configuredEngines) ?? planLimits.premium.engines;
+  const engines = useOfferedEngines();
   return (
     <ListSection
       title="Who receives your text"

@@ -43,7 +43,8 @@ function CrashReportsRow() {
       title="Send crash reports"
       trailing={
         <Switch
-          aria-label="Send crash reports"
+          // The native Switch ignores aria-label.
+          accessibilityLabel="Send crash reports"
           value={isEnabled}
           onValueChange={setCrashReportsEnabled}
           trackColor={{ true: colors.accentFill, false: colors.outline }}

@@ -34,11 +34,19 @@ export const DocumentCard = memo(function DocumentCard({ document }: { document:
   const badge = STATUS_BADGES[status];
   const details = joinDetails(formatPageCount(pageCount), formatRelativeTime(createdAt));
   const failureTitle = status === 'failed' ? describeFailure(document, plan).title : null;
+  const progressLabel = status === 'processing' ? `${progress}%` : null;
   const targetNames = formatList(targetLangs.map(getLanguageName));
 
   return (
     <Touchable
-      aria-label={joinDetails(fileName, badge.label, failureTitle, `into ${targetNames}`, details)}
+      aria-label={joinDetails(
+        fileName,
+        badge.label,
+        progressLabel,
+        failureTitle,
+        `into ${targetNames}`,
+        details,
+      )}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: id })}
     >
       <Card style={styles.card}>
@@ -56,12 +64,12 @@ export const DocumentCard = memo(function DocumentCard({ document }: { document:
           {!isNarrow && <Badge {...badge} />}
         </View>
         <LanguageBadges codes={targetLangs} />
-        {status === 'processing' && (
-          <View style={styles.row}>
+        {progressLabel !== null && (
+          <View aria-hidden style={styles.row}>
             <View style={styles.flexible}>
               <ProgressBar label="Translation progress" percent={progress} />
             </View>
-            <AppText variant="secondary">{`${progress}%`}</AppText>
+            <AppText variant="secondary">{progressLabel}</AppText>
           </View>
         )}
         {failureTitle !== null && (

@@ -1,5 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useLayoutEffect, useState } from 'react';
 
 import type { DocumentJob } from '../../api/types';
@@ -49,7 +49,7 @@ export function DocumentDetailScreen({ navigation, route }: ScreenProps<'Documen
     const renderDeleteButton = () => (
       <HeaderButton
         label="Delete document"
-        icon={Trash2}
+        icon={Trash}
         isIconOnly
         disabled={isDeleting}
         onPress={() => setIsConfirming(true)}

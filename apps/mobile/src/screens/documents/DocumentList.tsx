@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import FileUp from 'lucide-react-native/icons/file-up';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -26,13 +26,16 @@ interface DocumentListProps {
 
 export function DocumentList({ onUpload }: DocumentListProps) {
   const padding = useScreenPadding();
+  const listRef = useRef<FlatList>(null);
   const { documents, hasMore, loadDocuments, loadOlderDocuments } = useDocumentStore();
   const [refreshList, isRefreshing] = useDocumentAction(loadDocuments);
   const [loadOlder, isLoadingOlder] = useDocumentAction(loadOlderDocuments);
+  useScrollToTop(listRef);
   useFocusEffect(useCallback(() => void loadDocuments(), [loadDocuments]));
 
   return (
     <FlatList
+      ref={listRef}
       data={documents}
       renderItem={({ item }) => <DocumentCard document={item} />}
       refreshing={isRefreshing}

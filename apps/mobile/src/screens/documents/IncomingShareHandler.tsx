@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 
+import { selectIsSheetOpen } from '../../components/Sheet';
 import { navigationRef, openTab } from '../../navigation/navigationRef';
 import type { SharedContent } from '../../services/incomingShare/types';
 import { getServices } from '../../services/registry';
 import { useComposerStore } from '../../stores/composerStore';
 import { useDictationStore } from '../../stores/dictationStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
+import { showToast, useToastStore } from '../../stores/toastStore';
 import { useUploadStore } from '../../stores/uploadStore';
 
 function openSharedContent(content: SharedContent): void {
@@ -30,7 +31,9 @@ function openUploadStep(): void {
   const isOpen = navigationRef.getRootState()?.routes.some(({ name }) => name === 'DocumentUpload');
   if (!isOpen) openTab('Documents');
   navigationRef.navigate('DocumentUpload', undefined, { pop: true });
-  if (!useSessionStore.getState().user) navigationRef.navigate('SignIn');
+  // iOS cannot present a modal screen while a sheet is open. The upload step offers sign-in too.
+  const isSheetOpen = selectIsSheetOpen(useToastStore.getState());
+  if (!useSessionStore.getState().user && !isSheetOpen) navigationRef.navigate('SignIn');
 }
 
 /** Opens text and files that other apps share with Tutti. Render it after the navigator. */

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -86,7 +86,7 @@ export function OutputRow({ document, output }: OutputRowProps) {
         onPress={shareOutput}
       />
       <IconButton
-        icon={Trash2}
+        icon={Trash}
         label={`Delete ${languageName}`}
         disabled={isBusy}
         onPress={() => setIsConfirming(true)}

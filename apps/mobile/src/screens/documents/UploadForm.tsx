@@ -75,12 +75,16 @@ function SubmitButton({ onSubmit }: { onSubmit: () => void }) {
   const hasTargets = useUploadStore((state) => state.targetLangs.length > 0);
   const remainingCount = useUsageStore(selectRemainingDocumentCount);
 
+  function getHint(): string {
+    if (!isSignedIn) return 'Documents need a free account.';
+    if (!hasTargets) return 'Add a language to translate into.';
+    return `${formatCount(remainingCount, 'document')} left this month`;
+  }
+
   return (
     <View style={styles.submit}>
       <AppText variant="secondary" isCentered>
-        {isSignedIn
-          ? `${formatCount(remainingCount, 'document')} left this month`
-          : 'Documents need a free account.'}
+        {getHint()}
       </AppText>
       {isSignedIn ? (
         <Button

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { ApiError } from '../../api/errors';
-import { useLimitHandler } from '../../hooks/useLimitHandler';
+import { findLimitName, useLimitHandler } from '../../hooks/useLimitHandler';
 import { showErrorToast } from '../../stores/toastStore';
 
 /**
@@ -20,7 +19,8 @@ export function useDocumentAction(
     try {
       await action();
     } catch (error) {
-      if (error instanceof ApiError && error.limitName) handleLimit(error.limitName);
+      const limitName = findLimitName(error);
+      if (limitName) handleLimit(limitName);
       else onError(error);
     }
     setIsPending(false);

@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Text } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { addDirectionMarks, getDirectionStyle } from '../../components/LanguageText';
+import { addDirectionMarks, LanguageText } from '../../components/LanguageText';
 import { TextButton } from '../../components/TextButton';
 import { createThemedStyles, spacing } from '../../theme';
 import { findLanguage } from '../../utils/languages';
@@ -33,23 +32,22 @@ export function DiffText({ text, referenceText, languageCode, engineLabel }: Dif
   );
   const toggleLabel = isExpanded ? 'Show less' : 'Show all';
 
+  const renderSpans = () =>
+    spans.map((span, index) =>
+      span.isDifferent ? (
+        <Text key={index} testID="difference" style={styles.difference}>
+          {span.text}
+        </Text>
+      ) : (
+        span.text
+      ),
+    );
+
   return (
     <>
-      <AppText
-        selectable
-        accessibilityLanguage={languageCode}
-        style={getDirectionStyle(languageCode)}
-      >
-        {spans.map((span, index) =>
-          span.isDifferent ? (
-            <Text key={index} testID="difference" style={styles.difference}>
-              {span.text}
-            </Text>
-          ) : (
-            span.text
-          ),
-        )}
-      </AppText>
+      <LanguageText selectable languageCode={languageCode} renderText={renderSpans}>
+        {text}
+      </LanguageText>
       {isCollapsible && (
         <TextButton
           label={toggleLabel}

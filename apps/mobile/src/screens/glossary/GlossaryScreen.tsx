@@ -1,12 +1,12 @@
 import BookA from 'lucide-react-native/icons/book-a';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/HeaderButton';
 import { SectionTitle } from '../../components/ListSection';
+import { NoMatches } from '../../components/NoMatches';
 import { ScrollScreen, useScreenPadding } from '../../components/ScrollScreen';
 import { SearchField } from '../../components/SearchField';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -70,20 +70,14 @@ export function GlossaryScreen() {
         </View>
       }
       ListEmptyComponent={
-        // The wrapper keeps the message at the top, clear of the keyboard.
-        <View>
-          <EmptyState
-            icon={SearchX}
-            hue="grey"
-            title="No matching terms"
-            message="Check the spelling, or add it as a new term."
-            action={{
-              label: 'Add a term',
-              onPress: () =>
-                navigation.navigate('GlossaryTerm', { initialTerm: searchText.trim() }),
-            }}
-          />
-        </View>
+        <NoMatches
+          title="No matching terms"
+          message="Check the spelling, or add it as a new term."
+          action={{
+            label: 'Add a term',
+            onPress: () => navigation.navigate('GlossaryTerm', { initialTerm: searchText.trim() }),
+          }}
+        />
       }
       initialNumToRender={15}
       windowSize={7}

@@ -3,7 +3,7 @@ import type { GlossaryTerm } from '../../api/types';
 import { countCharacters } from '../../utils/characters';
 import { formatCount } from '../../utils/formatting';
 
-export interface TermForm extends GlossaryTerm {
+interface TermForm extends GlossaryTerm {
   /** Typed translations stay in the form while this is true, in case the user switches back. */
   isKeptAsIs: boolean;
 }

@@ -84,7 +84,7 @@ export function HistoryHeaderActions({ summary, favouritesOnly }: HistoryHeaderA
     useHistoryStore
       .getState()
       .clearHistory(options)
-      .then(() => showToast('History cleared'), showErrorToast)
+      .then(() => showToast('History cleared', { kind: 'success' }), showErrorToast)
       .finally(() => setIsClearing(false));
   }
 

@@ -1,11 +1,11 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatches } from '../../components/NoMatches';
 import { Skeleton } from '../../components/Skeleton';
 import { openTab } from '../../navigation/navigationRef';
 import { useSyncStore } from '../../stores/syncStore';
@@ -53,12 +53,7 @@ export function HistoryPlaceholder({ filter, hasFailed, onRetry }: HistoryPlaceh
     const message = filter.favouritesOnly
       ? 'Try another word, or choose All to search beyond your favourites.'
       : 'Try another word, from the text or from any of its translations.';
-    // The wrapper keeps the message at the top, clear of the keyboard.
-    return (
-      <View>
-        <EmptyState icon={SearchX} hue="grey" title="No matches" message={message} />
-      </View>
-    );
+    return <NoMatches title="No matches" message={message} />;
   }
   if (filter.favouritesOnly) {
     return (

@@ -29,7 +29,7 @@ export function createExcerpt(text: string, searchTerms: string[]): string {
   return `…${context}${sliceText(offset, offset + MAX_EXCERPT_LENGTH)}`.trim();
 }
 
-export interface TextSpan {
+interface TextSpan {
   text: string;
   isMatch: boolean;
 }

@@ -1,10 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { languages } from '../../api/generated/catalog';
-import { EmptyState } from '../../components/EmptyState';
 import { SectionTitle } from '../../components/ListSection';
+import { NoMatches } from '../../components/NoMatches';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { radius, spacing, useContainerColor } from '../../theme';
 import { AUTO_DETECT, searchLanguages } from '../../utils/languages';
@@ -77,13 +76,10 @@ export function LanguageList({
       ListHeaderComponent={isSearching ? null : header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
-        <View>
-          <EmptyState
-            icon={SearchX}
-            title="No language found"
-            message="Try its English name, its own name or its code."
-          />
-        </View>
+        <NoMatches
+          title="No language found"
+          message="Try its English name, its own name or its code."
+        />
       }
       renderItem={({ item: { title, code, isFirst, isLast } }) => (
         <>

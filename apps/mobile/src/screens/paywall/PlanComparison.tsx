@@ -4,8 +4,8 @@ import { planLimits } from '../../api/generated/catalog';
 import type { EngineName, PlanLimits } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useOfferedEngines } from '../../hooks/useOfferedEngines';
 import type { PaywallReason } from '../../navigation/types';
-import { useUsageStore } from '../../stores/usageStore';
 import { createThemedStyles, spacing } from '../../theme';
 import { formatFileSize, formatNumber } from '../../utils/formatting';
 
@@ -93,7 +93,7 @@ function ValueColumns({ freeValue, premiumValue }: { freeValue: string; premiumV
 export function PlanComparison({ reason }: { reason?: PaywallReason }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const engines = useUsageStore((state) => state.configuredEngines) ?? planLimits.premium.engines;
+  const engines = useOfferedEngines();
   return (
     <Card isPadded={false}>
       <View aria-hidden style={styles.row}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { hasErrorCode } from '../../api/errors';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { Logo } from '../../components/Logo';
@@ -10,7 +11,7 @@ import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { useSessionStore } from '../../stores/sessionStore';
 import { LINK_LIFETIME_MINUTES, useSignInStore } from '../../stores/signInStore';
-import { RequestError } from './RequestError';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { STEP_IMAGE_SIZE, StepActions } from './StepActions';
 import { useLinkRequest } from './useLinkRequest';
 
@@ -58,7 +59,9 @@ export function EmailStep({ onLinkSent, onPasteLink }: EmailStepProps) {
           }}
           onSubmitEditing={submitEmail}
         />
-        {error !== null && !isAddressInvalid && <RequestError error={error} />}
+        {error !== null && !isAddressInvalid && (
+          <Banner hue="red" message={getErrorMessage(error)} />
+        )}
         <Button label="Email me a link" isLoading={isSending} onPress={submitEmail} />
         <AppText variant="secondary" isCentered>
           No password. The link works once, for {LINK_LIFETIME_MINUTES} minutes.

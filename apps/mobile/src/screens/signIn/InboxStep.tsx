@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { IconTile } from '../../components/IconTile';
@@ -12,7 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { LINK_LIFETIME_MINUTES, type LinkRequest } from '../../stores/signInStore';
 import { showToast } from '../../stores/toastStore';
-import { RequestError } from './RequestError';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { STEP_IMAGE_SIZE, StepActions } from './StepActions';
 import { useLinkRequest } from './useLinkRequest';
 
@@ -82,7 +83,7 @@ export function InboxStep({ linkRequest, onChangeEmail, onPasteLink }: InboxStep
           />
           <ListRow icon={Pencil} title="Use another address" hasChevron onPress={onChangeEmail} />
         </ListSection>
-        {error !== null && <RequestError error={error} />}
+        {error !== null && <Banner hue="red" message={getErrorMessage(error)} />}
         <ResendButton
           key={requestedAtMs}
           requestedAtMs={requestedAtMs}

@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useLayoutEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HeaderButton } from '../../components/HeaderButton';
 import { Logo } from '../../components/Logo';
@@ -24,11 +24,10 @@ export function TranslateScreen() {
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   useLayoutEffect(() => {
-    function openOptions(): void {
-      Keyboard.dismiss();
-      setAreOptionsOpen(true);
-    }
+    const openOptions = () => setAreOptionsOpen(true);
     navigation.setOptions({
+      // iOS 26 would draw the logo inside a glass button.
+      headerLeftBackgroundVisible: false,
       headerLeft: () => (
         <View style={styles.logo}>
           <Logo size={28} />
@@ -42,7 +41,12 @@ export function TranslateScreen() {
 
   return (
     <>
-      <ScrollScreen ref={scrollViewRef} keyboardDismissMode="on-drag">
+      <ScrollScreen
+        ref={scrollViewRef}
+        keyboardDismissMode="on-drag"
+        // Restoring the offset as the keyboard closes would cancel the scroll to the first card.
+        disableScrollOnKeyboardHide
+      >
         <OfflineBanner />
         <Composer onOpenOptions={() => setAreOptionsOpen(true)} />
         <TargetChips />

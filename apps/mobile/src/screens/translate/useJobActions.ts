@@ -1,7 +1,6 @@
 import { Keyboard } from 'react-native';
 
-import { ApiError } from '../../api/errors';
-import { useLimitHandler } from '../../hooks/useLimitHandler';
+import { findLimitName, useLimitHandler } from '../../hooks/useLimitHandler';
 import { useComposerStore } from '../../stores/composerStore';
 import { isResend, useTranslationStore } from '../../stores/translationStore';
 import { selectRemainingCharacterCount, useUsageStore } from '../../stores/usageStore';
@@ -15,7 +14,7 @@ export function useJobActions() {
     const jobId = useTranslationStore.getState().job?.id;
     await request;
     const { job, requestError } = useTranslationStore.getState();
-    const limitName = requestError instanceof ApiError && requestError.limitName;
+    const limitName = findLimitName(requestError);
     if (limitName && job?.id === jobId) handleLimit(limitName);
   }
 

@@ -1,5 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Snail from 'lucide-react-native/icons/snail';
+import Turtle from 'lucide-react-native/icons/turtle';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -101,7 +101,7 @@ function PlaybackControls({ text, languageCode }: { text: string; languageCode: 
       <Button
         label="Slowly"
         aria-label="Read slowly"
-        icon={Snail}
+        icon={Turtle}
         variant="secondary"
         onPress={() => startPlayback({ isSlow: true })}
         style={styles.slowButton}

@@ -1,6 +1,5 @@
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { Keyboard } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useComposerStore } from '../../stores/composerStore';
@@ -20,15 +19,10 @@ export function MicButton() {
     (state) => sourceLang === AUTO_DETECT || selectDictationLocale(state, sourceLang) !== undefined,
   );
 
-  function startDictation(): void {
-    Keyboard.dismiss();
-    openSheet();
-  }
-
   return (
     <>
       {isSupported ? (
-        <IconButton icon={Mic} label="Dictate" isTinted onPress={startDictation} />
+        <IconButton icon={Mic} label="Dictate" isTinted onPress={openSheet} />
       ) : (
         <UnsupportedButton
           icon={MicOff}

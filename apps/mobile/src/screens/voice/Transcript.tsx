@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { getDirectionStyle } from '../../components/LanguageText';
+import { LanguageText } from '../../components/LanguageText';
 import { useDictationStore } from '../../stores/dictationStore';
 import { useTheme } from '../../theme';
 
@@ -17,6 +17,13 @@ export function Transcript() {
   const interimText = useDictationStore((state) => state.interimText);
   const languageCode = useDictationStore((state) => state.languageCode);
 
+  const renderTranscript = (text: string) => (
+    <>
+      {text.slice(0, text.length - interimText.length)}
+      <Text style={{ color: colors.secondaryText }}>{interimText}</Text>
+    </>
+  );
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -26,13 +33,9 @@ export function Transcript() {
       style={styles.scrollView}
     >
       {finalText || interimText ? (
-        <AppText
-          accessibilityLanguage={languageCode}
-          style={[styles.text, getDirectionStyle(languageCode)]}
-        >
-          {finalText}
-          <Text style={{ color: colors.secondaryText }}>{interimText}</Text>
-        </AppText>
+        <LanguageText languageCode={languageCode} renderText={renderTranscript} style={styles.text}>
+          {finalText + interimText}
+        </LanguageText>
       ) : (
         <AppText color="secondaryText" style={styles.text}>
           Speak now

@@ -2,13 +2,12 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import Globe from 'lucide-react-native/icons/globe';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
-import { planLimits } from '../../../api/generated/catalog';
 import type { EngineMode } from '../../../api/types';
 import { ActionMenu, type MenuAction } from '../../../components/ActionMenu';
 import { Badge } from '../../../components/Badge';
 import { useLimitHandler } from '../../../hooks/useLimitHandler';
+import { useOfferedEngines } from '../../../hooks/useOfferedEngines';
 import { useComposerStore } from '../../../stores/composerStore';
 import { useUsageStore } from '../../../stores/usageStore';
 import { getEngineLabel } from '../../../utils/engines';
@@ -29,9 +28,7 @@ export function EngineSelector() {
   const engineMode = useComposerStore((state) => state.engineMode);
   const updateInput = useComposerStore((state) => state.updateInput);
   const limits = useUsageStore((state) => state.limits);
-  const offeredEngines = useUsageStore(
-    (state) => state.configuredEngines ?? planLimits.premium.engines,
-  );
+  const offeredEngines = useOfferedEngines();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function createAction(mode: EngineMode): MenuAction {
@@ -47,18 +44,13 @@ export function EngineSelector() {
     };
   }
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsMenuOpen(true);
-  }
-
   return (
     <>
       <SelectorChip
         icon={ENGINE_DETAILS[engineMode].icon}
         label={getEngineLabel(engineMode)}
         aria-label={`Engine: ${getEngineLabel(engineMode)}`}
-        onPress={openMenu}
+        onPress={() => setIsMenuOpen(true)}
       />
       <ActionMenu
         visible={isMenuOpen}

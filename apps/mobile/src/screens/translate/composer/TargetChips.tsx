@@ -1,6 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedRef,
+  useDerivedValue,
+  useScrollOffset,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { Chip, CHIP_GAP } from '../../../components/Chip';
@@ -18,6 +23,7 @@ import {
 } from '../../../theme';
 import { playLightHaptic } from '../../../utils/haptics';
 import { getLanguageName } from '../../../utils/languages';
+import { ScrollFade } from './ScrollFade';
 
 const LONG_PRESS_DELAY_MS = 230;
 const DRAG_ACTIVATION_DELAY_MS = 250;
@@ -33,13 +39,10 @@ function moveTarget(fromIndex: number, toIndex: number): void {
   AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${targetLangs.length}`);
 }
 
-/** One scrolling row, so that ten targets take no more height than three. */
 export function TargetChips() {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const { pickTargets } = useLanguagePicker();
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const targetLangs = useComposerStore((state) => state.targetLangs);
   const openPicker = () => pickTargets({ selectedCodes: targetLangs, onSelect: setTargets });
 
@@ -52,21 +55,48 @@ export function TargetChips() {
   }
   return (
     <View style={styles.row}>
+      <SortableChips codes={targetLangs} onPressChip={openPicker} />
+      <Touchable aria-label="Add languages" onPress={openPicker}>
+        <View style={styles.addButton}>
+          <Plus size={18} color={colors.accent} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+/** One scrolling row, so that ten targets take no more height than three. */
+function SortableChips({ codes, onPressChip }: { codes: string[]; onPressChip: () => void }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollViewRef);
+  const viewportWidth = useSharedValue(0);
+  const contentWidth = useSharedValue(0);
+  const hiddenWidth = useDerivedValue(
+    () => contentWidth.get() - viewportWidth.get() - scrollOffset.get(),
+  );
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => viewportWidth.set(nativeEvent.layout.width)}
+      style={styles.viewport}
+    >
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
+        onContentSizeChange={(width) => contentWidth.set(width)}
         contentContainerStyle={styles.chips}
       >
         <Sortable.Grid
           rows={1}
           rowHeight={Math.max(MIN_TOUCH_SIZE, typography.label.lineHeight * fontScale + spacing.md)}
           columnGap={CHIP_GAP}
-          data={targetLangs}
-          renderItem={({ item }) => <TargetChip code={item} onPress={openPicker} />}
+          data={codes}
+          renderItem={({ item }) => <TargetChip code={item} onPress={onPressChip} />}
           scrollableRef={scrollViewRef}
           autoScrollDirection="horizontal"
           autoScrollMaxOverscroll={0}
@@ -80,11 +110,7 @@ export function TargetChips() {
           onDragEnd={({ fromIndex, toIndex }) => moveTarget(fromIndex, toIndex)}
         />
       </Animated.ScrollView>
-      <Touchable aria-label="Add languages" onPress={openPicker}>
-        <View style={styles.addButton}>
-          <Plus size={18} color={colors.accent} />
-        </View>
-      </Touchable>
+      <ScrollFade hiddenWidth={hiddenWidth} />
     </View>
   );
 }
@@ -114,7 +140,7 @@ function TargetChip({ code, onPress }: { code: string; onPress: () => void }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   // The margin offsets the part of the chips' touch targets that is not drawn.
   row: { flexDirection: 'row', alignItems: 'center', marginVertical: -5 },
-  scrollView: { flexGrow: 0, flexShrink: 1, marginLeft: -spacing.lg },
+  viewport: { flexShrink: 1, marginLeft: -spacing.lg },
   chips: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   addButton: {
     height: 34,
@@ -122,7 +148,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.card,
-    // Fades out the chips that scroll under the button.
-    boxShadow: `-1px 0 5px 7px ${colors.page}`,
   },
 }));

@@ -5,6 +5,7 @@ import type { EngineMode, TranslationResult } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Chip } from '../../../components/Chip';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme';
 import { getEngineLabel } from '../../../utils/engines';
 import { getLanguageName } from '../../../utils/languages';
@@ -34,10 +35,11 @@ function describeFailure(
 }
 
 export function FailedResult({ result, engineMode, isSending, onRetry }: FailedResultProps) {
+  const isStacked = useHasLargeText();
   return (
     <>
       <CardHeader targetLang={result.targetLang} badge={<Badge hue="red" label="Failed" />} />
-      <View style={styles.row}>
+      <View style={[styles.body, !isStacked && styles.row]}>
         <AppText color="secondaryText" style={styles.message}>
           {describeFailure(result, engineMode)}
         </AppText>
@@ -55,6 +57,7 @@ export function FailedResult({ result, engineMode, isSending, onRetry }: FailedR
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
-  message: { flex: 1 },
+  body: { alignItems: 'flex-start', gap: spacing.sm, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  message: { flexShrink: 1 },
 });

@@ -41,7 +41,7 @@ export function FinalResult({ job, result, isRetrying, onRetry }: FinalResultPro
       {backTranslation && <BackTranslationPanel {...backTranslation} />}
       <ResultActions
         result={result}
-        isFavourite={job.favourite}
+        job={job}
         areEnginesShown={areEnginesShown}
         onToggleEngines={() => setAreEnginesShown(!areEnginesShown)}
       />

@@ -6,7 +6,7 @@ import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { TranslationResult } from '../../../api/types';
+import type { TranslationJob, TranslationResult } from '../../../api/types';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
@@ -18,6 +18,7 @@ import { playLightHaptic } from '../../../utils/haptics';
 import { hasFailure } from '../../../utils/jobResults';
 import { getLanguageName } from '../../../utils/languages';
 import { SpeakButton } from '../../voice/SpeakButton';
+import { SourceCorrection } from './SourceCorrection';
 
 interface EnginesToggleProps {
   result: TranslationResult;
@@ -26,7 +27,7 @@ interface EnginesToggleProps {
 }
 
 interface ResultActionsProps extends EnginesToggleProps {
-  isFavourite: boolean;
+  job: TranslationJob;
 }
 
 function toggleFavourite(): void {
@@ -34,8 +35,8 @@ function toggleFavourite(): void {
   void useTranslationStore.getState().toggleFavourite();
 }
 
-export function ResultActions({ isFavourite, ...toggleProps }: ResultActionsProps) {
-  const { id, targetLang, combinedText, engineOutputs } = toggleProps.result;
+export function ResultActions({ job, ...toggleProps }: ResultActionsProps) {
+  const { id, targetLang, combinedText, chosenEngine, engineOutputs } = toggleProps.result;
   const languageName = getLanguageName(targetLang);
   return (
     <View style={styles.row}>
@@ -52,12 +53,13 @@ export function ResultActions({ isFavourite, ...toggleProps }: ResultActionsProp
       />
       <IconButton
         icon={Star}
-        label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
-        color={isFavourite ? 'star' : 'secondaryText'}
-        isFilled={isFavourite}
+        label={job.favourite ? 'Remove from favourites' : 'Add to favourites'}
+        color={job.favourite ? 'star' : 'secondaryText'}
+        isFilled={job.favourite}
         onPress={toggleFavourite}
       />
       {engineOutputs.length > 0 && <EnginesToggle {...toggleProps} />}
+      {chosenEngine === 'same_language' && <SourceCorrection job={job} />}
     </View>
   );
 }

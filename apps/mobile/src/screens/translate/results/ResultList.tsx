@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ApiError } from '../../../api/errors';
 import type { TranslationJob } from '../../../api/types';
 import { AdBanner } from '../../../components/AdBanner';
 import { Banner } from '../../../components/Banner';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { findLimitName } from '../../../hooks/useLimitHandler';
 import { useComposerStore } from '../../../stores/composerStore';
 import { useTranslationStore } from '../../../stores/translationStore';
 import { useUsageStore } from '../../../stores/usageStore';
@@ -63,9 +63,8 @@ export function ResultList() {
 
 function RequestErrorBanner({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const limits = useUsageStore((state) => state.limits);
-  const limitName = error instanceof ApiError && error.limitName;
+  const limitName = findLimitName(error);
   const message = limitName ? getLimitMessage(limitName, limits) : getErrorMessage(error);
-  useAnnouncement(message);
   return <Banner hue="red" message={message} action={{ label: 'Retry', onPress: onRetry }} />;
 }
 

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { ApiError } from '../../../api/errors';
 import type { BackTranslation, TranslationJob, TranslationResult } from '../../../api/types';
-import { useLimitHandler } from '../../../hooks/useLimitHandler';
+import { findLimitName, useLimitHandler } from '../../../hooks/useLimitHandler';
 import { buildBackTranslationRequest, translateBack } from '../../../stores/backTranslation';
 
-export type BackTranslationState =
+type BackTranslationState =
   | { status: 'loading' }
   | { status: 'done'; translation: BackTranslation }
   | { status: 'failed'; error: unknown };
@@ -46,7 +45,8 @@ export function useBackTranslation(
         setState({ status: 'done', translation: await translateBack(request) });
       } catch (error) {
         setState({ status: 'failed', error });
-        if (error instanceof ApiError && error.limitName) handleLimit(error.limitName);
+        const limitName = findLimitName(error);
+        if (limitName) handleLimit(limitName);
       }
     },
   };
