@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import type { Credentials } from '../api/client';
@@ -12,6 +13,7 @@ import { reloadStores } from './recordEvents';
 
 export const SESSION_KEY = 'tutti.session';
 export const INSTALL_ID_KEY = 'tutti.installId';
+const HAS_LAUNCHED_KEY = 'tutti.hasLaunched';
 
 export type SignOutReason = 'expired' | 'account_deleted';
 
@@ -73,9 +75,8 @@ function persistSession(): Promise<void> {
 /** The stored session goes last: if the app is killed first, the next 401 resumes the work. */
 async function clearUserData(eraseRecords: () => Promise<void>): Promise<void> {
   announceDataCleared();
-  await eraseRecords();
+  await eraseRecords().finally(() => reloadStores(RECORD_KINDS));
   await persistSession();
-  await reloadStores(RECORD_KINDS);
 }
 
 export const useSessionStore = create<SessionState>()((set, get) => ({
@@ -145,12 +146,15 @@ export function onSessionChange(listener: () => void): () => void {
 
 export async function restoreSession(): Promise<void> {
   const { secureStorage } = getServices();
-  const [storedInstallId, storedSession] = await Promise.all([
-    secureStorage.getItem(INSTALL_ID_KEY),
-    secureStorage.getItem(SESSION_KEY),
-  ]);
+  const storedInstallId = await secureStorage.getItem(INSTALL_ID_KEY);
+  if (!(await AsyncStorage.getItem(HAS_LAUNCHED_KEY))) {
+    // The iOS keychain outlives the app. A reinstall signs out, but keeps the guest's metered id.
+    if (storedInstallId) await secureStorage.deleteItem(SESSION_KEY);
+    await AsyncStorage.setItem(HAS_LAUNCHED_KEY, 'true');
+  }
   const installId = storedInstallId ?? createId();
   if (!storedInstallId) await secureStorage.setItem(INSTALL_ID_KEY, installId);
+  const storedSession = await secureStorage.getItem(SESSION_KEY);
   useSessionStore.setState({ installId, signOutReason: null });
   applySession(storedSession ? (JSON.parse(storedSession) as StoredSession) : null);
 }

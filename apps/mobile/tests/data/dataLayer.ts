@@ -13,8 +13,10 @@ import { useHistoryStore } from '../../src/stores/historyStore';
 import { usePresetStore } from '../../src/stores/presetStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { startData } from '../../src/stores/startData';
+import { combineCleanups } from '../../src/utils/cleanups';
 import { installFakeApi, type FakeApi, type FakeRequest } from '../fakes/api';
 import { createFakeDatabase } from '../fakes/database';
+import { createFakeFiles } from '../fakes/files';
 import { buildAccount, buildJob } from '../fakes/fixtures';
 import { createFakeNetwork } from '../fakes/network';
 import { createFakeSecureStorage } from '../fakes/secureStorage';
@@ -23,6 +25,8 @@ import { resetStores } from '../support/zustandMock';
 
 export const ana = buildAccount();
 export const ben = buildAccount({ id: 'user-ben', email: 'ben@example.com' });
+
+type StartFeature = () => (() => void) | Promise<() => void>;
 
 let stopData = () => {};
 
@@ -46,7 +50,8 @@ export async function signIn(user: Account) {
   await advanceTime();
 }
 
-export async function startDataLayer(user?: Account) {
+/** `startFeature` starts further stores, on a restart too, and returns their cleanup. */
+export async function startDataLayer(user?: Account, startFeature?: StartFeature) {
   const api = installFakeApi();
   const [anaServer, benServer] = [new FakeSyncServer(), new FakeSyncServer()];
   const network = createFakeNetwork();
@@ -55,6 +60,7 @@ export async function startDataLayer(user?: Account) {
   const services: Partial<Services> = {
     apiUrl: 'https://api.tutti.test',
     database,
+    files: createFakeFiles(),
     network,
     secureStorage,
   };
@@ -75,6 +81,7 @@ export async function startDataLayer(user?: Account) {
     stopData();
     resetStores();
     stopData = await startData();
+    if (startFeature) stopData = combineCleanups(stopData, await startFeature());
     await advanceTime();
   }
 

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { apiClient } from '../../src/api/client';
 import { ApiError } from '../../src/api/errors';
 import { onUserDataCleared, useSessionStore } from '../../src/stores/sessionStore';
@@ -34,6 +36,29 @@ describe('session', () => {
       user: ana,
       sessionToken: ana.id,
     });
+  });
+
+  test('a reinstall ends a session that the keychain kept', async () => {
+    const { restartApp } = await startDataLayer(ana);
+    await AsyncStorage.clear();
+    await restartApp();
+    expect(useSessionStore.getState()).toMatchObject({ user: null, expiredUser: null });
+  });
+
+  test('a reinstall keeps the install id that meters a guest', async () => {
+    const { restartApp } = await startDataLayer();
+    const { installId } = useSessionStore.getState();
+    await AsyncStorage.clear();
+    await restartApp();
+    expect(useSessionStore.getState().installId).toBe(installId);
+  });
+
+  test('sign-out hides the account’s records although the keychain fails', async () => {
+    const { secureStorage } = await startDataLayer(ana);
+    await saveOneOfEachKind('Lisbon');
+    secureStorage.deleteItem = () => Promise.reject(new Error('Keychain is locked'));
+    await expect(useSessionStore.getState().endSession()).rejects.toThrow('locked');
+    expect(await getVisibleTexts()).toEqual([]);
   });
 
   test('sign-out removes the token from secure storage', async () => {
