@@ -10,13 +10,18 @@ import {
 } from './records';
 import { runInTransaction } from './transaction';
 
-export interface PendingChange {
+interface PendingChange {
   change: SyncChange;
   /** Identifies the pushed version, so that an edit made during the push stays pending. */
   editCount: number;
 }
 
-export interface SyncState {
+export interface PushBatch {
+  kind: RecordKind;
+  pendingChanges: PendingChange[];
+}
+
+interface SyncState {
   revision: number;
   /** When a pull last reached the final page. */
   syncedAt: string | null;
@@ -80,27 +85,52 @@ export function applyServerChange(
   return runInTransaction(database, () => upsertServerChanges(database, ownerId, [change]));
 }
 
+/** A device that was up to date before its push has no need to pull the pushed records. */
+async function skipPushedRevisions(
+  database: Database,
+  ownerId: string,
+  { previousRevision, revision }: SyncPushResult,
+): Promise<void> {
+  const state = await getSyncState(database, ownerId);
+  if (state.revision !== previousRevision) return;
+  await writeSyncState(database, ownerId, { revision, syncedAt: null });
+}
+
+async function markPushedVersions(
+  database: Database,
+  { kind, pendingChanges }: PushBatch,
+  rejectedIds: string[],
+): Promise<void> {
+  const rows = pendingChanges.map(({ change: { id }, editCount }) => [
+    id,
+    editCount,
+    rejectedIds.includes(id) ? 'rejected' : 'synced',
+  ]);
+  await database.runAsync(
+    `WITH pushed (id, edit_count, sync_status) AS (VALUES ${rows.map(() => '(?, ?, ?)').join()})
+     UPDATE ${TABLE_NAMES[kind]} AS record SET sync_status = pushed.sync_status
+     FROM pushed WHERE record.id = pushed.id AND record.edit_count = pushed.edit_count`,
+    rows.flat(),
+  );
+}
+
 /** Marks the pushed versions as synced or rejected, and stores the server's newer versions. */
 export function applyPushResult(
   database: Database,
   ownerId: string,
-  batch: { kind: RecordKind; pendingChanges: PendingChange[] },
+  batch: PushBatch,
   result: SyncPushResult,
 ): Promise<RecordKind[]> {
-  const rows = batch.pendingChanges.map(({ change: { id }, editCount }) => [
-    id,
-    editCount,
-    result.rejectedIds.includes(id) ? 'rejected' : 'synced',
-  ]);
   return runInTransaction(database, async () => {
-    await database.runAsync(
-      `WITH pushed (id, edit_count, sync_status) AS (VALUES ${rows.map(() => '(?, ?, ?)').join()})
-       UPDATE ${TABLE_NAMES[batch.kind]} AS record SET sync_status = pushed.sync_status
-       FROM pushed WHERE record.id = pushed.id AND record.edit_count = pushed.edit_count`,
-      rows.flat(),
-    );
+    await markPushedVersions(database, batch, result.rejectedIds);
+    await skipPushedRevisions(database, ownerId, result);
     return upsertServerChanges(database, ownerId, result.newerChanges);
   });
+}
+
+export function rejectBatch(database: Database, batch: PushBatch): Promise<void> {
+  const rejectedIds = batch.pendingChanges.map(({ change }) => change.id);
+  return runInTransaction(database, () => markPushedVersions(database, batch, rejectedIds));
 }
 
 export function applyPulledPage(
@@ -109,14 +139,24 @@ export function applyPulledPage(
   page: SyncPage,
 ): Promise<RecordKind[]> {
   return runInTransaction(database, async () => {
-    await database.runAsync(
-      `INSERT INTO sync_state (owner_id, revision, synced_at) VALUES (?, ?, ?)
-       ON CONFLICT (owner_id) DO UPDATE
-       SET revision = excluded.revision, synced_at = ifnull(excluded.synced_at, synced_at)`,
-      [ownerId, page.revision, page.hasMore ? null : new Date().toISOString()],
-    );
+    const syncedAt = page.hasMore ? null : new Date().toISOString();
+    await writeSyncState(database, ownerId, { revision: page.revision, syncedAt });
     return upsertServerChanges(database, ownerId, page.changes);
   });
+}
+
+/** A null `syncedAt` keeps the stored one. */
+async function writeSyncState(
+  database: Database,
+  ownerId: string,
+  { revision, syncedAt }: SyncState,
+): Promise<void> {
+  await database.runAsync(
+    `INSERT INTO sync_state (owner_id, revision, synced_at) VALUES (?, ?, ?)
+     ON CONFLICT (owner_id) DO UPDATE
+     SET revision = excluded.revision, synced_at = ifnull(excluded.synced_at, synced_at)`,
+    [ownerId, revision, syncedAt],
+  );
 }
 
 export async function getSyncState(database: Database, ownerId: string): Promise<SyncState> {

@@ -13,6 +13,8 @@ import {
   applyPushResult,
   getSyncState,
   listPendingChanges,
+  rejectBatch,
+  type PushBatch,
 } from '../database/syncRepository';
 import type { Database } from '../services/database/types';
 
@@ -36,35 +38,46 @@ function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new ApiError('cancelled');
 }
 
-/** The server refuses a whole batch for one invalid record, so bisect a refused batch. */
-async function pushBatch(context: SyncContext, changes: SyncChange[]): Promise<SyncPushResult> {
-  throwIfAborted(context.signal);
+/** Resolves to null when the server refuses the content of `changes`. */
+async function sendChanges(
+  { api, signal }: SyncContext,
+  changes: SyncChange[],
+): Promise<SyncPushResult | null> {
+  throwIfAborted(signal);
   try {
-    return await context.api.pushChanges(changes, context.signal);
+    return await api.pushChanges(changes, signal);
   } catch (error) {
-    if (!hasErrorCode(error, 'invalid_request', 'request_too_large')) throw error;
+    if (hasErrorCode(error, 'invalid_request', 'request_too_large')) return null;
+    throw error;
   }
-  if (changes.length === 1) return { newerChanges: [], rejectedIds: changes.map(({ id }) => id) };
+}
 
-  const middleIndex = Math.ceil(changes.length / 2);
-  const first = await pushBatch(context, changes.slice(0, middleIndex));
-  const second = await pushBatch(context, changes.slice(middleIndex));
-  return {
-    newerChanges: [...first.newerChanges, ...second.newerChanges],
-    rejectedIds: [...first.rejectedIds, ...second.rejectedIds],
-  };
+/** The server refuses a whole batch for one invalid record, so bisect a refused batch. */
+async function pushBatch(context: SyncContext, batch: PushBatch): Promise<void> {
+  const { database, ownerId, signal } = context;
+  const { kind, pendingChanges } = batch;
+  const changes = pendingChanges.map(({ change }) => change);
+  const result = await sendChanges(context, changes);
+  throwIfAborted(signal);
+  if (result) {
+    const changedKinds = await applyPushResult(database, ownerId, batch, result);
+    await context.onRecordsChanged?.(changedKinds);
+  } else if (changes.length === 1) {
+    await rejectBatch(database, batch);
+    await context.onRecordsChanged?.([kind]);
+  } else {
+    const middleIndex = Math.ceil(changes.length / 2);
+    await pushBatch(context, { kind, pendingChanges: pendingChanges.slice(0, middleIndex) });
+    await pushBatch(context, { kind, pendingChanges: pendingChanges.slice(middleIndex) });
+  }
 }
 
 async function pushPendingChanges(context: SyncContext, kind: RecordKind): Promise<void> {
-  const { database, ownerId, signal } = context;
+  const { database, ownerId } = context;
   for (;;) {
     const pendingChanges = await listPendingChanges(database, kind, ownerId, BATCH_LIMITS);
     if (pendingChanges.length === 0) return;
-    const changes = pendingChanges.map(({ change }) => change);
-    const result = await pushBatch(context, changes);
-    throwIfAborted(signal);
-    const changedKinds = await applyPushResult(database, ownerId, { kind, pendingChanges }, result);
-    await context.onRecordsChanged?.(changedKinds);
+    await pushBatch(context, { kind, pendingChanges });
   }
 }
 

@@ -75,7 +75,10 @@ function createDefaultHandlers(): Map<string, Handler> {
     ['GET /usage', getUsage],
     ['GET /account', () => useSessionStore.getState().user],
     ['GET /sync/pull', () => ({ changes: [], revision: 0, hasMore: false })],
-    ['POST /sync/push', () => ({ newerChanges: [], rejectedIds: [] })],
+    [
+      'POST /sync/push',
+      () => ({ newerChanges: [], rejectedIds: [], previousRevision: 0, revision: 0 }),
+    ],
   ]);
 }
 

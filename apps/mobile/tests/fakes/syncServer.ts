@@ -23,6 +23,7 @@ export class FakeSyncServer {
       throw new ApiError('invalid_request', { status: 422 });
     }
     const now = this.getTime();
+    const previousRevision = this.revision;
     const newerChanges: SyncChange[] = [];
     for (const change of changes) {
       const editTime = Math.min(now, Date.parse(change.editedAt) + now - Date.parse(sentAt));
@@ -37,7 +38,7 @@ export class FakeSyncServer {
         this.storeChange({ ...change, editedAt: new Date(editTime).toISOString() }, installId);
       }
     }
-    return { newerChanges, rejectedIds: [] };
+    return { newerChanges, rejectedIds: [], previousRevision, revision: this.revision };
   }
 
   pullPage(afterRevision: number): SyncPage {

@@ -113,6 +113,20 @@ describe('transfer', () => {
     },
   );
 
+  test('a device does not pull back what it pushed', async () => {
+    const { anaServer } = await startDataLayer(ana);
+    const pullPage = jest.spyOn(anaServer, 'pullPage');
+    await saveOneOfEachKind('Lisbon');
+    expect(pullPage.mock.results.flatMap(({ value }) => value.changes)).toEqual([]);
+  });
+
+  test('a push does not skip another device’s earlier change', async () => {
+    const { anaServer } = await startDataLayer(ana);
+    anaServer.storeChange(buildJobChange(buildJob({ sourceText: 'Remote' })));
+    await saveJobs([buildJob({ userId: ana.id })]);
+    expect(await getVisibleTexts()).toContain('Remote');
+  });
+
   test('large jobs are pushed in several requests', async () => {
     const { api, network } = await startDataLayer(ana);
     network.setConnected(false);
