@@ -26,6 +26,11 @@ export class ApiError extends Error {
     this.limitName = details.limitName ?? null;
     this.retryAfterSeconds = details.retryAfterSeconds ?? null;
   }
+
+  /** After any other failure, the server may have carried out the request. */
+  get isRefusal(): boolean {
+    return this.status !== null && this.status < 500;
+  }
 }
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {

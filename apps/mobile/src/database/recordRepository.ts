@@ -18,6 +18,8 @@ export interface RecordEdit<Kind extends RecordKind> {
   ownerId: string;
   /** Null deletes the record. */
   data: RecordData[Kind] | null;
+  /** Defaults to now. */
+  editedAt?: string;
 }
 
 export function listRecords<Kind extends RecordKind>(
@@ -43,9 +45,9 @@ export async function findRecord<Kind extends RecordKind>(
 export function writeRecord<Kind extends RecordKind>(
   database: Database,
   kind: Kind,
-  { id, ownerId, data }: RecordEdit<Kind>,
+  { id, ownerId, data, editedAt = new Date().toISOString() }: RecordEdit<Kind>,
 ): Promise<void> {
-  const change = { kind, id, data, editedAt: new Date().toISOString() } as SyncChange;
+  const change = { kind, id, data, editedAt } as SyncChange;
   return runInTransaction(database, async () => {
     await upsertRows(database, kind, [change], { ownerId, syncStatus: 'pending' });
     await pruneTombstones(database, kind);

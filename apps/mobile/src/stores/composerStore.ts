@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { EngineMode, Tone } from '../api/types';
+import { replaceLoneSurrogates } from '../utils/characters';
 import { AUTO_DETECT } from '../utils/languages';
 import { createPersistOptions } from './persistence';
 
@@ -31,10 +32,17 @@ const DEFAULT_INPUT: ComposerInput = {
   context: '',
 };
 
-/** Copies only the input fields of the composer's state or of a job. */
+/** Returns the input fields of the composer's state or of a job, as a request holds them. */
 export function selectInput(source: ComposerInput): ComposerInput {
   const { sourceText, sourceLang, targetLangs, engineMode, tone, context } = source;
-  return { sourceText, sourceLang, targetLangs, engineMode, tone, context };
+  return {
+    sourceText: replaceLoneSurrogates(sourceText),
+    sourceLang,
+    targetLangs,
+    engineMode,
+    tone,
+    context: replaceLoneSurrogates(context),
+  };
 }
 
 export const useComposerStore = create<ComposerState>()(

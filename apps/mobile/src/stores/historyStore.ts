@@ -28,7 +28,7 @@ interface HistoryState {
   listEntries: (query: Omit<HistoryQuery, 'ownerId'>) => Promise<HistoryEntry[]>;
   getJob: (jobId: string) => Promise<TranslationJob | null>;
   /** Stores a response of `POST /translate`, unless it failed. Keeps the stored favourite. */
-  saveJob: (job: TranslationJob) => Promise<void>;
+  saveJob: (job: TranslationJob, requestedAt?: string) => Promise<void>;
   /** Stores the user's edit of a job. Does nothing if the job is not in History. */
   updateJob: (job: TranslationJob) => Promise<void>;
   setFavourite: (jobId: string, favourite: boolean) => Promise<void>;
@@ -48,15 +48,18 @@ export const useHistoryStore = create<HistoryState>()(() => ({
 
   getJob: async (jobId) => (await findLocalRecord('job', jobId))?.data ?? null,
 
-  async saveJob(job) {
+  async saveJob(job, requestedAt) {
     const { id, userId } = job;
     const stored = await findLocalRecord('job', id);
     const hasOwnerSignedOut = userId !== null && userId !== getOwnerId();
     if (job.status === 'failed' || hasOwnerSignedOut) return;
 
     const data = { ...job, favourite: stored?.data.favourite ?? job.favourite };
-    if (userId === null || job.syncedAt === null || stored?.syncStatus === 'pending') {
+    if (userId === null || stored?.syncStatus === 'pending') {
       await commitEdit('job', { id, data, ownerId: userId ?? stored?.ownerId ?? GUEST_OWNER_ID });
+    } else if (job.syncedAt === null) {
+      // Dating the upload by the request lets a deletion on another device since then win.
+      await commitEdit('job', { id, data, ownerId: userId, editedAt: requestedAt });
     } else {
       // The server stored this job while translating it, so there is nothing to push.
       const change = { kind: 'job', id, data, editedAt: job.createdAt } as const;

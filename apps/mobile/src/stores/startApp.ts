@@ -16,7 +16,7 @@ export async function startApp(services: Services): Promise<() => void> {
   const stopData = await startData();
   return combineCleanups(
     stopData,
-    startTranslation(),
+    await startTranslation(),
     await startAccount(),
     startDocuments(),
     startVoice(),

@@ -6,7 +6,8 @@ import { useComposerStore } from './composerStore';
 import { useHistoryStore } from './historyStore';
 import { onUserDataCleared } from './sessionStore';
 import { useSettingsStore } from './settingsStore';
-import { cancelPendingJobs, useTranslationStore } from './translationStore';
+import { cancelPendingJobs, reloadOpenJob, useTranslationStore } from './translationStore';
+import { restoreUnansweredJob, trackUnansweredJob } from './unansweredJob';
 
 function applyDraft({ jobId, targetLang, engine, text }: Schemas['DraftEvent']): void {
   const { job, drafts, isSending } = useTranslationStore.getState();
@@ -23,16 +24,6 @@ function applyResult({ jobId, detectedLang, result }: Schemas['ResultEvent']): v
   });
 }
 
-/** Shows an edit or deletion that History or another device made to the open job. */
-async function reloadOpenJob(): Promise<void> {
-  const { job, isInHistory, isSending, closeJob } = useTranslationStore.getState();
-  if (!job || !isInHistory || isSending) return;
-  const storedJob = await useHistoryStore.getState().getJob(job.id);
-  if (useTranslationStore.getState().job !== job) return;
-  if (storedJob) useTranslationStore.setState({ job: storedJob });
-  else closeJob();
-}
-
 function clearUserInput(): void {
   useTranslationStore.getState().closeJob();
   cancelPendingJobs();
@@ -40,11 +31,18 @@ function clearUserInput(): void {
   useSettingsStore.getState().clearRecentLanguages();
 }
 
-export function startTranslation(): () => void {
-  return combineCleanups(
+export async function startTranslation(): Promise<() => void> {
+  const stopTranslation = combineCleanups(
     subscribeToEvent('draft', applyDraft),
     subscribeToEvent('result', applyResult),
     useHistoryStore.subscribe(() => void reloadOpenJob()),
+    useTranslationStore.subscribe((state, previous) => {
+      if (previous.isSending && !state.isSending) void reloadOpenJob();
+    }),
+    trackUnansweredJob(),
     onUserDataCleared(clearUserInput),
   );
+  await restoreUnansweredJob();
+  await reloadOpenJob();
+  return stopTranslation;
 }

@@ -1,9 +1,15 @@
 import { create } from 'zustand';
 
 import { translationApi } from '../api/translation';
-import type { EngineOutput, Schemas, TranslationJob } from '../api/types';
+import type { EngineOutput, GlossaryTerm, Schemas, TranslationJob } from '../api/types';
 import { createId } from '../utils/ids';
-import { applyOutput, findResult, mergeJobs, upsertResult } from '../utils/jobResults';
+import {
+  applyOutput,
+  areJobsEqual,
+  findResult,
+  mergeJobs,
+  upsertResult,
+} from '../utils/jobResults';
 import { recordFinishedJob } from './adStore';
 import { selectInput, type ComposerInput, useComposerStore } from './composerStore';
 import { useGlossaryStore } from './glossaryStore';
@@ -14,9 +20,11 @@ import { useUsageStore } from './usageStore';
 
 export type Draft = Pick<Schemas['DraftEvent'], 'engine' | 'text'>;
 
-interface OpenJob {
+export interface OpenJob {
   /** The job on the Translate screen, with the results that have arrived so far. */
   job: TranslationJob | null;
+  /** The terms of the latest request. The server bills a resend with other terms again. */
+  sentGlossary: GlossaryTerm[] | null;
   /** By target language. */
   drafts: Record<string, Draft>;
   isSending: boolean;
@@ -38,6 +46,7 @@ interface TranslationState extends OpenJob {
 
 const NO_JOB: OpenJob = {
   job: null,
+  sentGlossary: null,
   drafts: {},
   isSending: false,
   isInHistory: false,
@@ -51,7 +60,11 @@ export const useTranslationStore = create<TranslationState>()((set, get) => ({
 
   async translateInput() {
     const input = selectInput(useComposerStore.getState());
-    if (isResend(input)) return get().retryJob();
+    if (isResend(input)) {
+      // Unlike Retry, Translate applies the current glossary.
+      set({ sentGlossary: null });
+      return get().retryJob();
+    }
 
     const pendingJob = createPendingJob(input);
     useSpeechStore.getState().stopSpeaking();
@@ -66,7 +79,8 @@ export const useTranslationStore = create<TranslationState>()((set, get) => ({
 
   openJob(job) {
     replaceInput(selectInput(job), 'Replaced the text you had typed');
-    if (job.id !== get().job?.id) set({ ...NO_JOB, job, isInHistory: true });
+    const isAwaitingResponse = job.id === get().job?.id && get().isSending;
+    if (!isAwaitingResponse) set({ ...NO_JOB, job, isInHistory: true });
   },
 
   closeJob: () => set(NO_JOB),
@@ -137,34 +151,69 @@ function updateOpenJob(jobId: string, changes: Partial<OpenJob>): void {
 
 async function sendJob(sentJob: TranslationJob): Promise<void> {
   const jobId = sentJob.id;
-  const wasInHistory = useTranslationStore.getState().isInHistory;
-  const glossary = useGlossaryStore.getState().findTermsInText(sentJob.sourceText);
-  updateOpenJob(jobId, { isSending: true, requestError: null });
+  const { isInHistory: wasInHistory, sentGlossary } = useTranslationStore.getState();
+  const glossary = sentGlossary ?? useGlossaryStore.getState().findTermsInText(sentJob.sourceText);
+  // The user can edit the job's first results, and then open another job before the response.
+  let shownJob = sentJob;
+  const unsubscribe = useTranslationStore.subscribe(() => {
+    shownJob = findOpenJob(jobId) ?? shownJob;
+  });
+  updateOpenJob(jobId, { isSending: true, requestError: null, sentGlossary: glossary });
   try {
     const request = { ...selectInput(sentJob), jobId, glossary };
+    const requestedAt = new Date().toISOString();
     const response = await translationApi.translateText(request, pendingRequests.signal);
-    const job = mergeJobs(findOpenJob(jobId) ?? sentJob, response);
+    const job = mergeJobs(shownJob, response);
     updateOpenJob(jobId, { job });
     if (job.status === 'failed') return;
-    await storeJob(response, job);
+    await storeJob(response, job, { wasInHistory, requestedAt });
     if (!wasInHistory) recordFinishedJob();
   } catch (requestError) {
     updateOpenJob(jobId, { requestError });
   } finally {
+    unsubscribe();
     updateOpenJob(jobId, { isSending: false, drafts: {} });
     void useUsageStore.getState().refreshUsage();
   }
 }
 
 /** Stores `response`, and then whatever `job` changes in it as an edit that syncs. */
-async function storeJob(response: TranslationJob, job: TranslationJob): Promise<void> {
-  const { saveJob, updateJob } = useHistoryStore.getState();
+async function storeJob(
+  response: TranslationJob,
+  job: TranslationJob,
+  { wasInHistory, requestedAt }: { wasInHistory: boolean; requestedAt: string },
+): Promise<void> {
+  const { getJob, saveJob, updateJob } = useHistoryStore.getState();
   try {
-    await saveJob(job);
-    if (JSON.stringify(job) !== JSON.stringify(response)) await updateJob(job);
+    // During a resend, the user can star or delete the job's History entry.
+    const entry = wasInHistory ? await getJob(job.id) : job;
+    if (!entry) return;
+    const editedJob = { ...job, favourite: entry.favourite, createdAt: entry.createdAt };
+    await saveJob(editedJob, requestedAt);
+    if (!areJobsEqual(editedJob, response)) await updateJob(editedJob);
     updateOpenJob(job.id, { isInHistory: true });
   } catch {
     showToast('This translation couldn’t be saved to History.', { kind: 'error' });
+  }
+}
+
+/** Shows an edit or deletion of the open job in History, or the copy that sync delivered. */
+export async function reloadOpenJob(): Promise<void> {
+  const { job } = useTranslationStore.getState();
+  if (!job) return;
+  const storedJob = await useHistoryStore.getState().getJob(job.id);
+  const { job: currentJob, isInHistory, isSending, closeJob } = useTranslationStore.getState();
+  if (currentJob !== job || isSending) return;
+
+  if (!storedJob) {
+    if (isInHistory) closeJob();
+  } else if (!isInHistory) {
+    // The response was lost, but the server had stored the job.
+    const mergedJob = mergeJobs(job, storedJob);
+    useTranslationStore.setState({ job: mergedJob, isInHistory: true, requestError: null });
+    if (!areJobsEqual(mergedJob, storedJob)) await editJob(storedJob, mergedJob);
+  } else if (!areJobsEqual(job, storedJob)) {
+    useTranslationStore.setState({ job: storedJob });
   }
 }
 

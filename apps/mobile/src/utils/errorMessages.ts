@@ -7,6 +7,7 @@ const GENERIC_MESSAGE = 'Something went wrong. Try again.';
 const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   offline: 'Can’t reach Tutti. Check your connection and try again.',
   timeout: 'Tutti took too long to answer. Try again.',
+  cancelled: 'That was interrupted before it finished. Try again.',
   invalid_request: 'Tutti couldn’t accept that. Check it and try again.',
   link_invalid: 'That link has been used or isn’t valid. Ask for a new one.',
   link_expired: 'That link has expired. Ask for a new one.',

@@ -47,6 +47,10 @@ export function mergeResults(
   return output ? applyOutput(next, output) : previous;
 }
 
+export function areJobsEqual(first: TranslationJob, second: TranslationJob): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 export function mergeJobs(previous: TranslationJob, next: TranslationJob): TranslationJob {
   const results = next.results.map((result) =>
     mergeResults(findResult(previous, result.targetLang), result),
