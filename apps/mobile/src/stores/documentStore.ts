@@ -49,10 +49,10 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
-/** Replaces a listed document. Events and polls can arrive out of order, so progress only rises. */
+/** Replaces a listed document. Events and polls can arrive out of order, so it never regresses. */
 export function updateDocument(document: DocumentJob): void {
   const previous = findDocument(useDocumentStore.getState(), document.id);
-  if (!previous) return;
+  if (!previous || (previous.status === 'done' && isDocumentActive(document))) return;
   const wasActive = isDocumentActive(previous);
   const progress = wasActive ? Math.max(previous.progress, document.progress) : document.progress;
   useDocumentStore.setState(({ documents }) => ({

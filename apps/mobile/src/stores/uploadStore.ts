@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { documentsApi } from '../api/documents';
+import { documentsApi, type DocumentUpload } from '../api/documents';
 import type { DocumentJob } from '../api/types';
 import type { LocalFile } from '../services/files/types';
 import { getServices } from '../services/registry';
@@ -26,6 +26,8 @@ interface UploadState extends UploadLanguages {
   file: LocalFile | null;
   /** From 0 to 100 during an upload, else null. */
   percent: number | null;
+  /** The documents that were listed before the draft's first failed or cancelled upload. */
+  earlierDocumentIds: string[] | null;
   /** Opens the file picker, and resolves to whether a file was chosen. Never rejects. */
   pickFile: () => Promise<boolean>;
   /** Starts a draft with the composer's targets, or replaces the current draft's file. */
@@ -50,26 +52,38 @@ async function syncGlossary(): Promise<void> {
   }
 }
 
+function isResultOfUpload(document: DocumentJob, upload: DocumentUpload): boolean {
+  const fieldNames = ['sizeBytes', 'sourceLang', 'targetLangs', 'tone', 'context'] as const;
+  return fieldNames.every((name) => String(document[name]) === String(upload[name]));
+}
+
+/** An attempt whose response was lost may have made a job, and a second job would count again. */
+async function findAcceptedDocument(upload: DocumentUpload): Promise<DocumentJob | undefined> {
+  const { earlierDocumentIds } = useUploadStore.getState();
+  if (!earlierDocumentIds) return undefined;
+  return (await documentsApi.listDocuments()).find(
+    (document) => !earlierDocumentIds.includes(document.id) && isResultOfUpload(document, upload),
+  );
+}
+
 async function sendFile(file: LocalFile, signal: AbortSignal): Promise<DocumentJob> {
   const { sourceLang, targetLangs } = useUploadStore.getState();
   const { tone, context } = useComposerStore.getState();
   await syncGlossary();
   const filePart = await getServices().files.createUploadPart(file);
   const { name: fileName, sizeBytes } = file;
-  return documentsApi.uploadDocument(
-    { filePart, fileName, sizeBytes, sourceLang, targetLangs, tone, context },
-    {
-      signal,
-      onProgress(fraction) {
-        if (!signal.aborted) useUploadStore.setState({ percent: Math.round(fraction * 100) });
-      },
-    },
-  );
+  const upload = { filePart, fileName, sizeBytes, sourceLang, targetLangs, tone, context };
+  const onProgress = (fraction: number) => {
+    if (!signal.aborted) useUploadStore.setState({ percent: Math.round(fraction * 100) });
+  };
+  const acceptedDocument = await findAcceptedDocument(upload);
+  return acceptedDocument ?? documentsApi.uploadDocument(upload, { signal, onProgress });
 }
 
 export const useUploadStore = create<UploadState>()((set, get) => ({
   file: null,
   percent: null,
+  earlierDocumentIds: null,
   sourceLang: AUTO_DETECT,
   targetLangs: [],
 
@@ -101,13 +115,16 @@ export const useUploadStore = create<UploadState>()((set, get) => ({
   async uploadFile(file) {
     currentUpload = new AbortController();
     const { signal } = currentUpload;
+    const listedIds = useDocumentStore.getState().documents.map(({ id }) => id);
     set({ percent: 0 });
     try {
       const document = await sendFile(file, signal);
+      if (signal.aborted) return null;
       addDocument(document);
       return document;
     } catch (error) {
       // The server may have accepted the file although its response did not arrive.
+      if (get().file === file) set({ earlierDocumentIds: get().earlierDocumentIds ?? listedIds });
       void useDocumentStore.getState().loadDocuments();
       if (signal.aborted) return null;
       throw error;
@@ -126,6 +143,6 @@ export const useUploadStore = create<UploadState>()((set, get) => ({
     const { file, cancelUpload } = get();
     cancelUpload();
     if (file) getServices().files.deleteFile(file);
-    set({ file: null });
+    set({ file: null, earlierDocumentIds: null });
   },
 }));
