@@ -13,6 +13,8 @@ const REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
   '’': "'",
   ʻ: "'",
+  // On iOS, expo-sqlite cuts a bound string at its first NUL.
+  '\0': ' ',
 };
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 

@@ -106,6 +106,11 @@ describe('history', () => {
     },
   );
 
+  test('a search finds the words after a NUL character', async () => {
+    await writeJobs(buildJob({ sourceText: 'copied\0from a PDF' }), buildJob());
+    expect(await listJobs({ searchText: 'pdf' })).toHaveLength(1);
+  });
+
   test('a pasted search of 2,000 words finds its job', async () => {
     const sourceText = Array.from({ length: 2_000 }, (_, index) => `w${index}`).join(' ');
     await writeJobs(buildJob({ sourceText }), buildJob());
