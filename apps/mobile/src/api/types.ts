@@ -21,7 +21,6 @@ export type EngineErrorCategory = Schemas['EngineErrorCategory'];
 export type TranslateRequest = Schemas['TranslateRequest'];
 export type TranslationJob = Schemas['TranslationJob'];
 export type TranslationResult = Schemas['TranslationResult'];
-export type JobStatus = Schemas['JobStatus'];
 export type EngineMode = TranslationJob['engineMode'];
 export type ChosenEngine = TranslationResult['chosenEngine'];
 export type BackTranslation = Schemas['BackTranslation'];

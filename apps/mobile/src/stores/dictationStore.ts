@@ -53,7 +53,7 @@ function prependSeparator(text: string): string {
   return text && finalText && !ENDS_IN_UNSPACED_SCRIPT.test(finalText) ? ` ${text}` : text;
 }
 
-export function selectTranscript({ finalText, interimText }: DictationState): string {
+function selectTranscript({ finalText, interimText }: DictationState): string {
   return finalText + interimText;
 }
 

@@ -4,8 +4,6 @@ import { persist } from 'zustand/middleware';
 import type { Appearance } from '../services/systemAppearance/types';
 import { createPersistOptions } from './persistence';
 
-export type { Appearance };
-
 const MAX_RECENT_LANGUAGE_COUNT = 5;
 
 interface SettingsState {
