@@ -31,10 +31,20 @@ def test_chunks_fit_the_limit_and_lose_nothing(text, max_size, measure_size):
         (["駅はどこですか。", "ここです。"], 10),
         (["घर कहाँ है।", " यहाँ है।"], 16),
         (["Version 1.5 ", "is out"], 13),
+        (["火车站在", "哪ABC"], 6),
         (["👩‍👩‍👧", "👩‍👩‍👧"], 7),
         (["🇫🇷🇩🇪", "🇪🇸"], 5),
     ],
-    ids=["paragraph", "sentence", "ideographic stop", "danda", "word", "emoji sequence", "flag"],
+    ids=[
+        "paragraph",
+        "sentence",
+        "ideographic stop",
+        "danda",
+        "word",
+        "ideograph",
+        "emoji sequence",
+        "flag",
+    ],
 )
 def test_text_splits_at_the_largest_unit(expected_chunks, max_size):
     limit = SizeLimit(max_size, len, max_text_count=1)

@@ -82,13 +82,13 @@ class _EventStream:
             for task in finished_tasks:
                 task.result()
 
-    async def _forward_payloads(self, queue: asyncio.Queue[str]) -> None:
+    async def _forward_payloads(self, queue: asyncio.Queue[bytes]) -> None:
         while True:
             payload = await queue.get()
             if payload == REAUTHENTICATE_PAYLOAD:
                 await self._identify_recipient()
             else:
-                await self._websocket.send_text(payload)
+                await self._websocket.send_text(payload.decode())
 
     async def _identify_recipient(self) -> str:
         token = self._credentials.session_token

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from sqlalchemy import Dialect
 from sqlalchemy.dialects import mysql
-from sqlalchemy.types import TypeEngine
+from sqlalchemy.types import TypeDecorator, TypeEngine
 from sqlmodel.sql.sqltypes import UTCDateTime
 
 ID_LENGTH = 36
@@ -26,6 +26,19 @@ class PreciseDateTime(UTCDateTime):
     def __repr__(self) -> str:
         # Alembic writes this into generated migrations.
         return "PreciseDateTime()"
+
+
+class LongText(TypeDecorator[str]):
+    """LONGTEXT that is sent as UTF-8 bytes.
+
+    PyMySQL escapes a str one character at a time, which holds the GIL for 60 ms on a large job.
+    """
+
+    impl = mysql.LONGTEXT
+    cache_ok = True
+
+    def process_bind_param(self, value: str | None, dialect: Dialect) -> bytes | None:
+        return None if value is None else value.encode()
 
 
 def generate_id() -> str:

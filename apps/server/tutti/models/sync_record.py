@@ -1,10 +1,9 @@
 from datetime import datetime
 
 from sqlalchemy import BigInteger, Index
-from sqlalchemy.dialects.mysql import LONGTEXT
 from sqlmodel import Field, SQLModel
 
-from tutti.models.base import HASH_LENGTH, ID_LENGTH, TABLE_OPTIONS, PreciseDateTime
+from tutti.models.base import HASH_LENGTH, ID_LENGTH, TABLE_OPTIONS, LongText, PreciseDateTime
 
 
 class SyncRecord(SQLModel, table=True):
@@ -27,5 +26,5 @@ class SyncRecord(SQLModel, table=True):
     revision: int = Field(sa_type=BigInteger)
     edited_at: datetime = Field(sa_type=PreciseDateTime)
     device_id: str | None = Field(max_length=HASH_LENGTH)
-    data: str | None = Field(sa_type=LONGTEXT)
+    data: str | None = Field(sa_type=LongText)
     data_length: int

@@ -6,11 +6,13 @@ from dataclasses import dataclass
 
 import regex
 
-# What follows a paragraph, a sentence and a word, in order of preference.
+# The end of a paragraph, a sentence, a word and an ideograph, in order of preference.
+# `(?r)` searches backwards.
 _SEPARATOR_PATTERNS = (
-    regex.compile(r"\n"),
-    regex.compile(r"""[.!?…]["'”’»)\]]{0,3}\s|[。！？।॥؟۔።။។][」』”’）]{0,3}"""),
-    regex.compile(r"[\s，、་]"),
+    regex.compile(r"(?r)\n"),
+    regex.compile(r"""(?r)[.!?…]["'”’»)\]]{0,3}\s|[。！？।॥؟۔።။។][」』”’）]{0,3}"""),
+    regex.compile(r"(?r)[\s，、་]"),
+    regex.compile(r"(?r)\p{Han}(?=\p{Han})"),
 )
 _GRAPHEME_CLUSTER_PATTERN = regex.compile(r"\X")
 
@@ -67,8 +69,8 @@ def _find_chunk_end(text: str, limit: SizeLimit) -> int:
     lengths = range(1, min(len(text), limit.max_size) + 1)
     max_end = bisect_right(lengths, limit.max_size, key=lambda end: limit.measure_size(text[:end]))
     for pattern in _SEPARATOR_PATTERNS:
-        if separators := list(pattern.finditer(text, max_end // 2, max_end)):
-            return separators[-1].end()
+        if separator := pattern.search(text, max_end // 2, max_end):
+            return separator.end()
     overflowing_cluster = _GRAPHEME_CLUSTER_PATTERN.findall(text, 0, max_end + 1)[-1]
     cluster_start = max_end + 1 - len(overflowing_cluster)
     # A single cluster can exceed the limit, and is then cut between code points.

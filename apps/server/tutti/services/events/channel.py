@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator
 from tutti.core.settings import Settings
 
 # A payload is an event's JSON, or this instruction to check a socket's session token again.
-REAUTHENTICATE_PAYLOAD = "reauthenticate"
+REAUTHENTICATE_PAYLOAD = b"reauthenticate"
 
 
 def get_channel_name(settings: Settings) -> str:
@@ -13,11 +13,11 @@ def get_channel_name(settings: Settings) -> str:
     return f"{settings.redis_key_prefix}:events"
 
 
-def encode_batch(batch: Iterable[tuple[str, str]]) -> str:
-    return "\n".join(f"{recipient_id} {payload}" for recipient_id, payload in batch)
+def encode_batch(batch: Iterable[tuple[str, bytes]]) -> bytes:
+    return b"\n".join(f"{recipient_id} ".encode() + payload for recipient_id, payload in batch)
 
 
-def decode_batch(message: bytes) -> Iterator[tuple[str, str]]:
-    for line in message.decode().split("\n"):
-        recipient_id, _, payload = line.partition(" ")
-        yield recipient_id, payload
+def decode_batch(message: bytes) -> Iterator[tuple[str, bytes]]:
+    for line in message.split(b"\n"):
+        recipient_id, _, payload = line.partition(b" ")
+        yield recipient_id.decode(), payload

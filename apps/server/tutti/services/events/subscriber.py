@@ -22,11 +22,11 @@ class EventSubscriber:
     def __init__(self, settings: Settings, redis: Redis) -> None:
         self._redis = redis
         self._channel_name = get_channel_name(settings)
-        self._queues_by_recipient: dict[str, set[asyncio.Queue[str]]] = {}
+        self._queues_by_recipient: dict[str, set[asyncio.Queue[bytes]]] = {}
 
     @contextmanager
-    def open_queue(self, recipient_id: str) -> Iterator[asyncio.Queue[str]]:
-        queue: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_PAYLOAD_COUNT)
+    def open_queue(self, recipient_id: str) -> Iterator[asyncio.Queue[bytes]]:
+        queue: asyncio.Queue[bytes] = asyncio.Queue(MAX_QUEUED_PAYLOAD_COUNT)
         queues = self._queues_by_recipient.setdefault(recipient_id, set())
         queues.add(queue)
         try:
