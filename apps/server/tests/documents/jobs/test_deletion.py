@@ -1,14 +1,19 @@
 import os
+from concurrent.futures import ThreadPoolExecutor, wait
 from unittest.mock import patch
 
 import pytest
 
 from tests.documents.jobs.support import TIMEOUT_SECONDS, get_error
 from tests.support import dump_database
+from tutti.core.clock import get_utc_now
+from tutti.models.usage import JobCharge
+from tutti.services.documents import job_state
 from tutti.services.documents.cleanup import remove_document_files, remove_orphaned_files
 from tutti.services.documents.queue import MAINTENANCE_QUEUE_NAME
 from tutti.services.storage.base import StorageError
 from tutti.services.storage.disk import DiskStorage
+from tutti.services.usage import add_usage, get_current_month
 
 ACCOUNT_DELETIONS = [("DELETE", "/account"), ("POST", "/account/data-deletion")]
 
@@ -38,11 +43,16 @@ def test_deleting_a_document_leaves_no_row_or_file(api, done_id, database, list_
 
 
 def test_deleting_an_output_keeps_the_others(api, done_id, list_stored_files):
-    assert api.request("DELETE", f"/documents/{done_id}/files/ja").status_code == 204
+    api.request("DELETE", f"/documents/{done_id}/files/ja").raise_for_status()
 
     assert [output["lang"] for output in api.get_document(done_id)["outputs"]] == ["de"]
-    assert get_error(api.download_output(done_id, "ja")) == (404, "not_found")
     assert list_stored_files() == ["de", "source"]
+
+
+def test_deleted_output_is_not_found(api, done_id):
+    api.request("DELETE", f"/documents/{done_id}/files/ja").raise_for_status()
+
+    assert get_error(api.download_output(done_id, "ja")) == (404, "not_found")
 
 
 def test_deleting_a_running_job_stops_it(api, worker, engine_blocker, temporary_directory):
@@ -150,3 +160,21 @@ def test_cleanup_keeps_a_recent_file_whose_row_may_still_be_inserted(
     worker.run_task(remove_orphaned_files)
 
     assert list_stored_files() == ["source"]
+
+
+def test_account_deletion_does_not_deadlock_with_a_text_job(api, database, user):
+    api.upload_document()
+    with database.begin_transaction() as session:
+        job_state.record_engine_call(session, job_state.claim_next_job(session), page_count=1)
+    month = get_current_month()
+    charge = JobCharge(subject_id=user.id, request_hash="a", month=month, created_at=get_utc_now())
+
+    with ThreadPoolExecutor() as executor, database.begin_transaction() as session:
+        session.add(charge)
+        session.flush()
+        deletion = executor.submit(api.request, "DELETE", "/account")
+        # The deletion blocks on the charge's lock within this timeout.
+        wait([deletion], timeout=0.3)
+        add_usage(session, user.id, month, chars=1)
+
+    assert deletion.result().status_code == 204

@@ -38,8 +38,9 @@ def _erase_data_rows(session: Session, user_id: str) -> tuple[User, Sequence[str
 
 def _delete_user_rows(session: Session, user_id: str) -> Sequence[str]:
     user = lock_user(session, user_id)
-    document_ids = delete_user_documents(session, user_id)
+    # A text job locks its charge before its counter, which delete_user_documents also locks.
     session.exec(delete(JobCharge).where(col(JobCharge.subject_id) == user_id))
+    document_ids = delete_user_documents(session, user_id)
     session.exec(delete(UsageCounter).where(col(UsageCounter.subject_id) == user_id))
     session.exec(delete(SignInToken).where(col(SignInToken.email) == user.email))
     # Foreign keys delete the sync records and unlink the session tokens.
