@@ -94,15 +94,14 @@ def test_generated_request_causes_no_server_error(case, api_url, create_session_
 
 @schema.include(lambda context: has_json_body(context.operation)).parametrize()
 @QUICK_RUN
-@pytest.mark.parametrize("suffix", ["\x00", "\ud800"], ids=["nul", "lone_surrogate"])
-def test_suffix_in_generated_text_causes_no_server_error(
-    case, http_client, create_session_headers, suffix
-):
-    response = http_client.request(
-        case.method,
-        case.formatted_path,
-        content=json.dumps(append_to_text(case.body, suffix), default=str),
-        headers=create_session_headers() | {"content-type": "application/json"},
-    )
+def test_nul_or_lone_surrogate_causes_no_server_error(case, http_client, create_session_headers):
+    headers = create_session_headers() | {"content-type": "application/json"}
+    # Generating a case takes most of the time, so both suffixes share it.
+    for suffix in ("\x00", "\ud800"):
+        body = json.dumps(append_to_text(case.body, suffix), default=str)
 
-    assert response.status_code < 500
+        response = http_client.request(
+            case.method, case.formatted_path, content=body, headers=headers
+        )
+
+        assert response.status_code < 500, f"suffix={suffix!r}"

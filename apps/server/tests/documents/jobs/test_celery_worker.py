@@ -70,20 +70,28 @@ def test_pool_process_starts_under_the_memory_limit(dependencies):
     set_limit.assert_called_with(resource.RLIMIT_DATA, (700 * MEBIBYTE, 700 * MEBIBYTE))
 
 
-def test_scheduled_tasks_remove_expired_tokens_and_orphaned_files(
-    dependencies, database, storage_settings, temporary_directory
-):
+def run_scheduled_tasks(dependencies):
+    with create_worker_app(dependencies, WorkerSettings()) as app:
+        for entry in app.conf.beat_schedule.values():
+            app.tasks[entry["task"]]()
+
+
+def test_scheduled_tasks_remove_expired_tokens(dependencies, database, temporary_directory):
     expires_at = get_utc_now() - timedelta(days=1)
     with database.begin_transaction() as session:
         session.add(SignInToken(token_hash="expired", email="a@example.com", expires_at=expires_at))
+
+    run_scheduled_tasks(dependencies)
+
+    assert "expired" not in dump_database(database)
+
+
+def test_scheduled_tasks_remove_orphaned_files(dependencies, storage_settings, temporary_directory):
     orphan_path = storage_settings.storage_directory / "documents" / "deleted" / "source"
     orphan_path.parent.mkdir(parents=True)
     orphan_path.touch()
     os.utime(orphan_path, (0, 0))
 
-    with create_worker_app(dependencies, WorkerSettings()) as app:
-        for entry in app.conf.beat_schedule.values():
-            app.tasks[entry["task"]]()
+    run_scheduled_tasks(dependencies)
 
-    assert "expired" not in dump_database(database)
     assert not orphan_path.exists()

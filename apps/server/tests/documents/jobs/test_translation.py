@@ -104,17 +104,24 @@ def test_detected_language_is_kept_with_the_job(api, worker):
     assert api.get_document(document_id)["detectedLang"] == "en"
 
 
-def test_tone_and_context_reach_the_engine(api, worker, stub):
+def test_tone_reaches_the_engine(api, worker, stub):
     api.upload_document()
     worker.process_job()
     default_body = get_gemini_bodies(stub)
     stub.reset()
-    api.upload_document(tone="informal", context="For my flatmate")
+    api.upload_document(tone="informal")
+
+    worker.process_job()
+
+    assert get_gemini_bodies(stub).count("informal") > default_body.count("informal")
+
+
+def test_context_reaches_the_engine(api, worker, stub):
+    api.upload_document(context="For my flatmate")
 
     worker.process_job()
 
     assert "For my flatmate" in get_gemini_bodies(stub)
-    assert get_gemini_bodies(stub).count("informal") > default_body.count("informal")
 
 
 def test_only_the_owners_glossary_terms_that_occur_reach_the_engine(api, other_api, worker, stub):
