@@ -47,7 +47,7 @@ def test_part_of_a_word_or_phrase_is_not_a_term(term, text):
     assert not is_term_found(term, text)
 
 
-def test_overlapping_terms_cannot_dwarf_a_short_text():
+def test_total_length_of_overlapping_terms_is_bounded():
     terms = [GlossaryTerm(term="駅" * length, translations={}) for length in range(1, 101)]
 
     assert sum(len(term.term) for term in find_terms(terms, "駅" * 100)) <= 500

@@ -21,7 +21,7 @@ from tutti.schemas.documents import DocumentUploadFields
 from tutti.services.documents.submission import Upload, check_document_size
 from tutti.services.storage.base import StorageError
 
-# Room for the boundaries, the part headers and the fields other than `file`.
+# The allowance for the boundaries, the part headers and the fields other than `file`.
 FORM_OVERHEAD_BYTES = 64 * 1024
 MAX_FIELD_COUNT = 256
 MAX_FIELD_BYTES = 8 * 1024

@@ -18,7 +18,7 @@ _WORD_PATTERN = regex.compile(
 # Placed around each word, it turns a substring test into a whole-word test. str.split() treats it
 # as whitespace, so folded text never contains it.
 _WORD_BOUNDARY = "\x1f"
-# Terms are sent to paid engines but not metered, so overlapping ones may not dwarf the text.
+# Terms are sent to paid engines but not metered, so the text's length bounds their total length.
 _BASE_TOTAL_TERM_LENGTH = 200
 _MAX_TERM_COVERAGE = 3
 
