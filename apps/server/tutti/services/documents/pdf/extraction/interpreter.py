@@ -171,20 +171,12 @@ class _Interpreter:
         font = self._state.font
         if font is None:
             return
-        items: list[bytes | float] = []
-        shown = operands[-1]
-        elements: Sequence[object] = get_elements(shown) if isinstance(shown, Array) else [shown]
-        for element in elements:
-            if isinstance(element, NUMBER_TYPES):
-                items.append(float(element))
-            elif isinstance(element, String):
-                items += self._split_codes(font, bytes(element))
         run = TextRun(
             state=self._state,
             font=font,
             line_matrix=self._line_matrix.multiply(self._state.matrix),
             starts_line=self._is_at_line_start,
-            items=items,
+            items=self._read_text_items(font, operands[-1]),
             marked_content=self._marked_contents[-1],
             paint_order=self._page.next_paint_order,
         )
@@ -192,12 +184,21 @@ class _Interpreter:
         self._stream.text_runs[index] = run
         self._page.text_runs.append(run)
 
-    def _split_codes(self, font: Font, string: bytes) -> list[bytes]:
-        self._page.text_byte_count += len(string)
-        if self._page.text_byte_count > MAX_TEXT_BYTES_PER_PAGE:
-            detail = f"a page exceeds MAX_TEXT_BYTES_PER_PAGE={MAX_TEXT_BYTES_PER_PAGE}"
-            raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, detail)
-        return font.split_codes(string)
+    def _read_text_items(self, font: Font, operand: Object) -> list[bytes | float]:
+        is_array = isinstance(operand, Array)
+        elements: Sequence[object] = get_elements(operand.as_list()) if is_array else [operand]
+        items: list[bytes | float] = []
+        for element in elements:
+            if isinstance(element, String):
+                string = bytes(element)
+                self._page.text_byte_count += len(string)
+                if self._page.text_byte_count > MAX_TEXT_BYTES_PER_PAGE:
+                    detail = f"a page exceeds MAX_TEXT_BYTES_PER_PAGE={MAX_TEXT_BYTES_PER_PAGE}"
+                    raise DocumentError(DocumentErrorCode.COMPLEXITY_LIMIT, detail)
+                items += font.split_codes(string)
+            elif isinstance(element, NUMBER_TYPES):
+                items.append(float(element))
+        return items
 
     def _begin_marked_content(self, properties: Object | None = None) -> None:
         current = self._marked_contents[-1]

@@ -11,6 +11,9 @@ from tutti.services.documents.pdf.extraction.content import (
 )
 from tutti.services.documents.pdf.geometry import Box, Point, enclose_points
 
+# In a longer path, the end points of the curves bound it closely enough.
+MAX_EXACT_SEGMENT_COUNT = 8
+
 CONSTRUCTION_OPERATORS = {"m", "l", "c", "v", "y", "re", "h"}
 CLIP_OPERATORS = {"W", "W*"}
 PAINT_OPERATORS = {
@@ -25,6 +28,12 @@ def measure_subpaths(path: Sequence[tuple[str, Instruction]], state: GraphicsSta
     subpaths: list[list[Point]] = [[]]
     for operator, instruction in path:
         if operator == "h" or operator in CLIP_OPERATORS:
+            continue
+        if operator == "c" and len(path) > MAX_EXACT_SEGMENT_COUNT:
+            operands = instruction.operands
+            subpaths[-1].append(
+                state.matrix.transform_point(float(operands[4]), float(operands[5]))
+            )
             continue
         numbers = [*map(float, get_operands(instruction))]
         if operator == "re":

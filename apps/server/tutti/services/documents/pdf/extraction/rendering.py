@@ -22,21 +22,22 @@ PAPER_SAMPLE_GRID = (9, 9)
 
 
 class PageRendering:
-    """Methods take boxes in page coordinates."""
+    """Only `region` is rendered. All boxes are in page coordinates."""
 
-    def __init__(self, path: Path, content: PageContent) -> None:
+    def __init__(self, path: Path, content: PageContent, region: Box) -> None:
         scale = LONG_SIDE_PIXELS / max(content.box.width, content.box.height)
+        region = region.expand(PAPER_SAMPLE_MARGIN, PAPER_SAMPLE_MARGIN).clip_to(content.box)
         with closing(pdfium.PdfDocument(path)) as document:
             page = document[content.page_index]
-            page.set_mediabox(*content.box)
-            page.set_cropbox(*content.box)
+            page.set_mediabox(*region)
+            page.set_cropbox(*region)
             page.set_rotation(0)
             with_text = _render_page(page, scale)
             for text_object in page.get_objects([pdfium_api.FPDF_PAGEOBJ_TEXT], MAX_FORM_DEPTH):
                 pdfium_api.FPDFPageObj_SetIsActive(text_object, False)
             self._background = _render_page(page, scale)
         self._difference = ImageChops.difference(with_text, self._background)
-        left, bottom = content.box.left, content.box.bottom
+        left, bottom = region.left, region.bottom
         self._pixel_matrix = Matrix(scale, 0, 0, -scale, -left * scale, bottom * scale)
 
     def ignore_text(self, box: Box) -> None:

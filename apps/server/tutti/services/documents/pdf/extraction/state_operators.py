@@ -23,10 +23,11 @@ def apply_state_operator(
     cache: ResourceCache,
 ) -> GraphicsState:
     if operator in _FILL_OPERATORS:
-        return state._replace(fill=_read_paint(state.fill, operator, operands, resources, cache))
+        fill = _read_paint(state.fill, operator, operands, resources, cache)
+        return state if fill is state.fill else state._replace(fill=fill)
     if operator in _STROKE_OPERATORS:
         stroke = _read_paint(state.stroke, operator.lower(), operands, resources, cache)
-        return state._replace(stroke=stroke)
+        return state if stroke is state.stroke else state._replace(stroke=stroke)
     if operator == "gs":
         parameters = get_resource(resources, "/ExtGState", operands[0])
         return _apply_parameter_dictionary(state, parameters, cache)

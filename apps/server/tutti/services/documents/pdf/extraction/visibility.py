@@ -15,7 +15,7 @@ from tutti.services.documents.pdf.extraction.content import (
 from tutti.services.documents.pdf.extraction.fonts import FontFamily
 from tutti.services.documents.pdf.extraction.rendering import PageRendering
 from tutti.services.documents.pdf.extraction.words import Style, Word
-from tutti.services.documents.pdf.geometry import Box, BoxIndex, get_reading_matrix
+from tutti.services.documents.pdf.geometry import Box, BoxIndex, enclose_boxes, get_reading_matrix
 
 INVISIBLE_RENDER_MODES = (3, 7)
 MAX_CAMOUFLAGE_DISTANCE = 12
@@ -45,7 +45,7 @@ def select_readable_words(words: Sequence[Word], content: PageContent, path: Pat
         if word.style.size >= MIN_WATERMARK_SIZE_POINTS:
             _make_watermark_translucent(word, overlapping_areas)
     if suspects:
-        rendering = PageRendering(path, content)
+        rendering = PageRendering(path, content, enclose_boxes(map(_get_page_box, suspects)))
         for word in _find_overprinting_words(words, suspects):
             rendering.ignore_text(_get_page_box(word))
         hidden_words |= _find_hidden_words(suspects, len(words), areas, rendering)

@@ -26,6 +26,7 @@ MIN_LEADER_LENGTH = 4
 MAX_LEADER_GAP = 2.5
 
 _FILLER = re.compile(r"[._·…]+")
+_POSSIBLE_FILLER = re.compile(r"(?:^|[ ._·…])[._·…]")
 _EMBEDDED_FILLER = re.compile(rf"[._·…]{{{MIN_LEADER_LENGTH}}}")
 
 
@@ -37,6 +38,8 @@ def split_rows(rows: Sequence[Line], obstacles: BoxIndex[Obstacle]) -> list[Line
 
 def _split_at_fillers(row: Line) -> list[Line]:
     """Dots become the leader of the text before them. Underscores are a blank, and stay."""
+    if not _POSSIBLE_FILLER.search(" ".join([word.text for word in row.words])):
+        return [row]
     words = [part for word in row.words for part in _detach_filler(word)]
     lines: list[Line] = []
     text: list[Word] = []

@@ -88,12 +88,12 @@ def is_prose_width(line: Line, page_box: Box) -> bool:
 
 
 def find_shared_alignment(first: Box, second: Box, tolerance: float) -> Alignment | None:
-    offsets = {
-        Alignment.LEFT: first.left - second.left,
-        Alignment.CENTER: first.center_x - second.center_x,
-        Alignment.RIGHT: first.right - second.right,
-    }
-    return next((side for side, offset in offsets.items() if abs(offset) <= tolerance), None)
+    left_offset, right_offset = first.left - second.left, first.right - second.right
+    if abs(left_offset) <= tolerance:
+        return Alignment.LEFT
+    if abs(left_offset + right_offset) / 2 <= tolerance:
+        return Alignment.CENTER
+    return Alignment.RIGHT if abs(right_offset) <= tolerance else None
 
 
 def _had_room(line: Line, following: Line, bounds: Box, margin: float) -> bool:

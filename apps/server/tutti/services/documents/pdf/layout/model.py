@@ -51,6 +51,8 @@ class Line:
     @cached_property
     def is_right_to_left(self) -> bool:
         text = "".join(word.text for word in self._main_words)
+        if text.isascii():
+            return False
         return len(RIGHT_TO_LEFT.findall(text)) > MIN_RIGHT_TO_LEFT_SHARE * len(text)
 
     @property
@@ -79,22 +81,17 @@ class Paragraph:
 
     lines: Sequence[Line]
 
-    @cached_property
-    def box(self) -> Box:
-        boxes = [line.box for line in self.lines]
+    def __post_init__(self) -> None:
+        lines = self.lines
+        words = (word for line in lines for word in line.words)
+        self.style = lines[0].style if len(lines) == 1 else get_dominant_style(words)
+        self.size = self.style.size
+        self.has_prose = any(line.has_prose for line in lines)
+        self.is_right_to_left = 2 * sum(line.is_right_to_left for line in lines) >= len(lines)
+        boxes = [line.box for line in lines]
         if not self.has_prose:
             boxes += [word.ink_box for word in self.all_words if word.is_verbatim]
-        return enclose_boxes(boxes)
-
-    @cached_property
-    def style(self) -> Style:
-        if len(self.lines) == 1:
-            return self.lines[0].style
-        return get_dominant_style(word for line in self.lines for word in line.words)
-
-    @property
-    def size(self) -> float:
-        return self.style.size
+        self.box = enclose_boxes(boxes)
 
     @property
     def angle(self) -> int:
@@ -107,14 +104,6 @@ class Paragraph:
             return DEFAULT_LINE_PITCH
         distance = self.lines[-1].baseline - self.lines[0].baseline
         return distance / (len(self.lines) - 1) / self.size
-
-    @cached_property
-    def has_prose(self) -> bool:
-        return any(line.has_prose for line in self.lines)
-
-    @cached_property
-    def is_right_to_left(self) -> bool:
-        return 2 * sum(line.is_right_to_left for line in self.lines) >= len(self.lines)
 
     @property
     def all_words(self) -> list[Word]:

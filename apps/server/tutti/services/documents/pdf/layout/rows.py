@@ -35,10 +35,13 @@ def build_rows(words: Sequence[Word]) -> list[Line]:
         else:
             chains.append(_Chain(word))
     fragments = [Line(sorted(chain.words, key=_get_left)) for chain in chains]
-    return [
-        Line(_join_tracked_letters(_drop_shadows(sorted(row_words, key=_get_left))))
-        for row_words in _merge_fragments(fragments)
-    ]
+    return [_build_row(members) for members in _merge_fragments(fragments)]
+
+
+def _build_row(fragments: Sequence[Line]) -> Line:
+    words = sorted((word for fragment in fragments for word in fragment.words), key=_get_left)
+    words = _join_tracked_letters(_drop_shadows(words))
+    return fragments[0] if words == fragments[0].words else Line(words)
 
 
 def _get_left(word: Word) -> float:
@@ -88,8 +91,8 @@ class _Chain:
         return any(reach.overlaps(other.ink_box) for other in recent_words)
 
 
-def _merge_fragments(fragments: Sequence[Line]) -> list[list[Word]]:
-    """Unite touching fragments of a row that was not painted in one pass."""
+def _merge_fragments(fragments: Sequence[Line]) -> list[list[Line]]:
+    """Group touching fragments of a row that was not painted in one pass."""
     index = BoxIndex(fragments)
     visited: set[Line] = set()
     rows = {}
@@ -104,7 +107,7 @@ def _merge_fragments(fragments: Sequence[Line]) -> list[list[Word]]:
                     visited.add(other)
                     members.append(other)
         longest = max(members, key=lambda member: member.box.width)
-        rows[longest] = [word for member in members for word in member.words]
+        rows[longest] = members
     return [rows[fragment] for fragment in fragments if fragment in rows]
 
 
@@ -142,9 +145,7 @@ def _drop_shadows(words: Sequence[Word]) -> list[Word]:
     result = [words[0]]
     for word in words[1:]:
         previous = result[-1]
-        max_offset = min(MAX_SHADOW_OFFSET * word.style.size, (word.right - word.left) / 2)
-        offset = max(word.left - previous.left, abs(word.baseline - previous.baseline))
-        if word.text == previous.text and offset <= max_offset:
+        if word.text == previous.text and _is_in_same_position(previous, word):
             top_copy = word if word.paint_order > previous.paint_order else previous
             result[-1] = replace(top_copy, glyphs=[*previous.glyphs, *word.glyphs])
             for glyph in word.glyphs:
@@ -152,6 +153,11 @@ def _drop_shadows(words: Sequence[Word]) -> list[Word]:
         else:
             result.append(word)
     return result
+
+
+def _is_in_same_position(previous: Word, word: Word) -> bool:
+    max_offset = min(MAX_SHADOW_OFFSET * word.style.size, (word.right - word.left) / 2)
+    return max(word.left - previous.left, abs(word.baseline - previous.baseline)) <= max_offset
 
 
 def _join_tracked_letters(words: list[Word]) -> list[Word]:

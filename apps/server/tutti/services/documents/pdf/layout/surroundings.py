@@ -1,13 +1,15 @@
 """Measures the free space around text."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from tutti.services.documents.pdf.geometry import Box, BoxIndex, HasBox
 from tutti.services.documents.pdf.layout.obstacles import Obstacle
 
 # Boxes of neighbouring text and rules often overlap by this many points without touching in ink.
 CONTACT_TOLERANCE = 1.2
+
+Neighbors = tuple[HasBox | None, HasBox | None]
 
 
 @dataclass(frozen=True)
@@ -19,12 +21,18 @@ class Surroundings:
     text_area: Box
     obstacles: BoxIndex[Obstacle]
     texts: BoxIndex[HasBox]
+    _beside_cache: dict[Box, Neighbors] = field(default_factory=dict, init=False)
 
     def find_overlapping(self, box: Box) -> Sequence[HasBox]:
         return [*self.obstacles.find_overlapping(box), *self.texts.find_overlapping(box)]
 
-    def find_beside(self, box: Box) -> tuple[HasBox | None, HasBox | None]:
+    def find_beside(self, box: Box) -> Neighbors:
         """Return the nearest items on the left and on the right."""
+        if box not in self._beside_cache:
+            self._beside_cache[box] = self._search_row(box)
+        return self._beside_cache[box]
+
+    def _search_row(self, box: Box) -> Neighbors:
         core = get_core(box)
         row = self.find_overlapping(
             core._replace(left=self.page_box.left, right=self.page_box.right)
