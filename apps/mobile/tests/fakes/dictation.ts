@@ -17,8 +17,8 @@ export function createFakeDictation() {
     hasRecognizer: jest.fn(() => true),
     getSupportedLocales: jest.fn(async (): Promise<string[] | null> => null),
     getDeviceLocale: jest.fn(() => 'en-GB'),
-    hasPermission: jest.fn(async () => true),
-    requestPermission: jest.fn(async () => true),
+    hasPermission: jest.fn(async (): Promise<boolean> => true),
+    requestPermission: jest.fn(async (): Promise<boolean> => true),
     startSession: jest.fn((_locale: string, listener: DictationListener) => {
       activeListener = listener;
       return { stop: () => endSession(null), cancel: () => (activeListener = null) };

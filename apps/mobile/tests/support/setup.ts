@@ -30,6 +30,9 @@ ScrollView.prototype.getScrollableNode = () => 1;
 // React captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
 
+// React times every fiber, and the preset's jest.fn() would record each of those calls.
+performance.now = Date.now;
+
 // These library components set their own state from timers, which no test can wrap in act().
 const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
 const logError = console.error;
