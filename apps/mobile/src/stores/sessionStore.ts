@@ -118,7 +118,8 @@ export const useSessionStore = create<SessionState>()((set, get) => ({
   },
 
   setUser(user) {
-    if (user.id !== get().user?.id) return;
+    const isUnchanged = JSON.stringify(user) === JSON.stringify(get().user);
+    if (user.id !== get().user?.id || isUnchanged) return;
     set({ user });
     void persistSession();
   },

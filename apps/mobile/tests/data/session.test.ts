@@ -61,6 +61,13 @@ describe('session', () => {
     expect(await getVisibleTexts()).toEqual([]);
   });
 
+  test('an unchanged account is not written to the keychain again', async () => {
+    const { secureStorage } = await startDataLayer(ana);
+    const setItem = jest.spyOn(secureStorage, 'setItem');
+    useSessionStore.getState().setUser({ ...ana });
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
   test('sign-out removes the token from secure storage', async () => {
     const { secureStorage } = await startDataLayer(ana);
     await useSessionStore.getState().endSession();
