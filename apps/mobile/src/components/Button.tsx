@@ -55,7 +55,7 @@ export function Button({
       style={[isCompact ? styles.compact : styles.regular, { backgroundColor }, style]}
       {...touchableProps}
     >
-      {/* A change of opacity reparents a collapsable view's children, which Android forbids on a closing screen. */}
+      {/* If collapsable, an opacity change reparents views, which can crash a closing Android screen. */}
       <View collapsable={false} style={[styles.content, isLoading && styles.hidden]}>
         {Icon && <Icon size={18} color={theme.colors[color]} />}
         <AppText variant="cardTitle" color={color} isCentered style={styles.label}>

@@ -22,6 +22,8 @@ interface SheetProps {
   visible: boolean;
   /** Called for the backdrop, a downward drag, Android's back button and the close button. */
   onClose: () => void;
+  /** Called once the sheet has its window. Only then does a focused field open Android's keyboard. */
+  onShown?: () => void;
   /** Called once the sheet has left the screen. Only then can iOS present another modal. */
   onDismissed?: () => void;
   title?: string;
@@ -37,7 +39,7 @@ export function selectIsSheetOpen({ hostIds }: { hostIds: string[] }): boolean {
   return hostIds.length > 1;
 }
 
-export function Sheet({ onDismissed, ...panelProps }: SheetProps) {
+export function Sheet({ onShown, onDismissed, ...panelProps }: SheetProps) {
   const { visible, onClose } = panelProps;
   // The modal stays presented until the exit animation ends.
   const [isPresented, setIsPresented] = useState(visible);
@@ -67,6 +69,7 @@ export function Sheet({ onDismissed, ...panelProps }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      onShow={onShown}
       onDismiss={onDismissed}
     >
       <SheetPanel {...panelProps} />

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ApiError } from '../api/errors';
 import type { LimitName } from '../api/types';
@@ -19,8 +20,9 @@ export function useLimitHandler(): (reason: PaywallReason) => void {
   return useCallback(
     (reason) => {
       const { plan, limits } = useUsageStore.getState();
-      if (plan === 'premium') showToast(getLimitMessage(reason, limits));
-      else navigation.navigate('Paywall', { reason });
+      if (plan === 'premium') return showToast(getLimitMessage(reason, limits));
+      Keyboard.dismiss();
+      navigation.navigate('Paywall', { reason });
     },
     [navigation],
   );

@@ -2,6 +2,7 @@ import {
   createNavigationContainerRef,
   getFocusedRouteNameFromRoute,
 } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import type { RootStackParamList, TabParamList } from './types';
 
@@ -14,7 +15,8 @@ export function getFocusedTab(): keyof TabParamList | null {
   return (getFocusedRouteNameFromRoute(route) ?? 'Translate') as keyof TabParamList;
 }
 
-/** Closes every screen above the tabs, and selects `tab`. */
+/** Closes the keyboard and every screen above the tabs, and selects `tab`. */
 export function openTab(tab: keyof TabParamList): void {
+  Keyboard.dismiss();
   navigationRef.navigate('Tabs', { screen: tab }, { pop: true });
 }

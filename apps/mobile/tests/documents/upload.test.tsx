@@ -137,6 +137,15 @@ describe('sending', () => {
     expect(screen.getByText(/This file has a password/)).toBeOnTheScreen();
   });
 
+  test('a file that the server cannot read is not offered for another upload', async () => {
+    const { api } = await renderUploadStep();
+    api.on('POST /documents', createFailingHandler('damaged_file', { status: 422 }));
+
+    await pressButton('Translate document');
+
+    expect(screen.queryByRole('button', { name: 'Translate document' })).toBeNull();
+  });
+
   test('a limit that the server enforces opens the Paywall', async () => {
     const { api } = await renderUploadStep();
     const details = { status: 402, limitName: 'documents_per_month' } as const;

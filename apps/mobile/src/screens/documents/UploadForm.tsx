@@ -14,7 +14,7 @@ import { selectRemainingDocumentCount, useUsageStore } from '../../stores/usageS
 import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCount } from '../../utils/formatting';
-import { describeErrorCode, hasDescription } from './documentFailures';
+import { describeErrorCode, hasDescription, type FailureDescription } from './documentFailures';
 import { ProblemCard } from './ProblemCard';
 import { ProgressCard } from './ProgressCard';
 import { UploadSettings } from './UploadSettings';
@@ -25,12 +25,16 @@ interface UploadFormProps {
   onUploaded: (documentId: string) => void;
 }
 
-function describeUploadError(error: unknown): { title: string; advice: string } {
+function describeUploadError(error: unknown): FailureDescription {
   if (error instanceof ApiError && hasDescription(error.code)) return describeErrorCode(error.code);
   if (error instanceof GlossarySyncError) {
-    return { title: 'Your glossary hasn’t synced', advice: 'Check your connection and try again.' };
+    return {
+      title: 'Your glossary hasn’t synced',
+      advice: 'Check your connection and try again.',
+      remedy: 'retry',
+    };
   }
-  return { title: 'Upload failed', advice: getErrorMessage(error) };
+  return { title: 'Upload failed', advice: getErrorMessage(error), remedy: 'retry' };
 }
 
 export function UploadForm({ file, onUploaded }: UploadFormProps) {
@@ -55,9 +59,18 @@ export function UploadForm({ file, onUploaded }: UploadFormProps) {
       </>
     );
   }
+  const failure = error === null ? null : describeUploadError(error);
+  if (failure?.remedy === 'chooseFile') {
+    return (
+      <>
+        <ProblemCard {...failure} />
+        <Button label="Choose another file" onPress={pickFile} />
+      </>
+    );
+  }
   return (
     <>
-      {error !== null && <ProblemCard {...describeUploadError(error)} />}
+      {failure && <ProblemCard {...failure} />}
       <UploadSettings />
       <View style={styles.footer}>
         <SubmitButton onSubmit={submitFile} />

@@ -15,7 +15,8 @@ interface LanguageRowProps {
   onPress: (code: string) => void;
 }
 
-function getRowContent(code: string) {
+/** Returns the `ListRow` props with a language's names and tile. */
+export function getLanguageRowProps(code: string) {
   if (code === AUTO_DETECT) {
     return {
       title: 'Detect language',
@@ -36,7 +37,7 @@ function getRowContent(code: string) {
 export function LanguageRow({ code, isSelected, isMultiSelect, onPress }: LanguageRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const content = getRowContent(code);
+  const content = getLanguageRowProps(code);
   const rowProps = { ...content, 'aria-label': content.title, onPress: () => onPress(code) };
   if (!isMultiSelect) return <ListRow {...rowProps} isSelected={isSelected} />;
 

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { IconMessage } from '../../components/IconMessage';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Skeleton } from '../../components/Skeleton';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNetworkStore } from '../../stores/networkStore';
 import { usePurchaseStore } from '../../stores/purchaseStore';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -70,6 +71,7 @@ export function PlanOffer({ onSubscribe, onClose }: PlanOfferProps) {
   const { plans, plansStatus, activity, loadPlans } = usePurchaseStore();
   const isSignedIn = useSessionStore((state) => state.user !== null);
   const isOffline = useNetworkStore((state) => state.isOffline);
+  const isStacked = useHasLargeText();
   const [selectedPeriod, setSelectedPeriod] = useState('yearly');
   const selectedPlan = plans.find(({ period }) => period === selectedPeriod) ?? plans[0];
 
@@ -84,7 +86,11 @@ export function PlanOffer({ onSubscribe, onClose }: PlanOfferProps) {
   const price = formatPrice(selectedPlan.price, selectedPlan.currencyCode);
   return (
     <>
-      <View role="radiogroup" aria-label="Plan" style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label="Plan"
+        style={[styles.options, isStacked && styles.stacked]}
+      >
         {plans.map((plan) => (
           <PlanOption
             key={plan.id}
@@ -92,6 +98,7 @@ export function PlanOffer({ onSubscribe, onClose }: PlanOfferProps) {
             savingPercent={getSavingPercent(plan, plans)}
             isSelected={plan === selectedPlan}
             onPress={() => setSelectedPeriod(plan.period)}
+            style={!isStacked && styles.column}
           />
         ))}
       </View>
@@ -113,5 +120,7 @@ export function PlanOffer({ onSubscribe, onClose }: PlanOfferProps) {
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: 10 },
+  stacked: { flexDirection: 'column' },
+  column: { flex: 1 },
   skeleton: { flex: 1, gap: spacing.sm },
 });

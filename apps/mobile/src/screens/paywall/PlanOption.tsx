@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -12,9 +12,10 @@ interface PlanOptionProps {
   savingPercent: number;
   isSelected: boolean;
   onPress: () => void;
+  style: StyleProp<ViewStyle>;
 }
 
-export function PlanOption({ plan, savingPercent, isSelected, onPress }: PlanOptionProps) {
+export function PlanOption({ plan, savingPercent, isSelected, onPress, style }: PlanOptionProps) {
   const styles = useStyles();
   const { label, noun } = PERIOD_WORDS[plan.period];
   const price = formatPrice(plan.price, plan.currencyCode);
@@ -26,13 +27,15 @@ export function PlanOption({ plan, savingPercent, isSelected, onPress }: PlanOpt
       aria-checked={isSelected}
       aria-label={[label, `${price} a ${noun}`, saving].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isSelected && styles.selected, style]}
     >
       <View style={styles.header}>
         <AppText variant="secondary">{label}</AppText>
         {saving && <Badge label={saving} hue="green" />}
       </View>
-      <AppText variant="title">{price}</AppText>
+      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {price}
+      </AppText>
       <AppText variant="secondary">
         {plan.period === 'monthly' ? 'per month' : `${monthlyPrice} a month`}
       </AppText>
@@ -42,7 +45,6 @@ export function PlanOption({ plan, savingPercent, isSelected, onPress }: PlanOpt
 
 const useStyles = createThemedStyles(({ colors }) => ({
   option: {
-    flex: 1,
     justifyContent: 'flex-start',
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,

@@ -6,7 +6,6 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { FieldGroup } from '../../components/FieldGroup';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
-import { LanguageTile } from '../../components/LanguageTile';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { TextField } from '../../components/TextField';
@@ -17,7 +16,8 @@ import { offerUndo } from '../../stores/undoableDeletion';
 import { useUsageStore } from '../../stores/usageStore';
 import { spacing } from '../../theme';
 import { getLimitMessage } from '../../utils/errorMessages';
-import { findLanguage, getLanguageName } from '../../utils/languages';
+import { getLanguageName } from '../../utils/languages';
+import { getLanguageRowProps } from '../languagePicker/LanguageRow';
 import { validatePresetName } from './presetValidation';
 
 export function PresetEditorScreen({ route }: ScreenProps<'PresetEditor'>) {
@@ -72,9 +72,7 @@ export function PresetEditorScreen({ route }: ScreenProps<'PresetEditor'>) {
           {langs.map((code) => (
             <ListRow
               key={code}
-              title={getLanguageName(code)}
-              subtitle={findLanguage(code)?.nativeName}
-              leading={<LanguageTile code={code} />}
+              {...getLanguageRowProps(code)}
               trailing={
                 <IconButton
                   icon={CircleMinus}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { LanguageBadges } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -15,6 +16,7 @@ interface SavePresetSheetProps {
 
 export function SavePresetSheet({ visible, langs, onClose }: SavePresetSheetProps) {
   const savePreset = usePresetStore((state) => state.savePreset);
+  const nameInput = useRef<TextInput>(null);
   const [name, setName] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -35,9 +37,16 @@ export function SavePresetSheet({ visible, langs, onClose }: SavePresetSheetProp
   }
 
   return (
-    <Sheet visible={visible} title="Save as a preset" closeLabel="Cancel" onClose={onClose}>
+    <Sheet
+      visible={visible}
+      title="Save as a preset"
+      closeLabel="Cancel"
+      onShown={() => nameInput.current?.focus()}
+      onClose={onClose}
+    >
       <LanguageBadges codes={langs} />
       <TextField
+        ref={nameInput}
         label="Preset name"
         placeholder="For example, Europe trip"
         value={name}
@@ -47,7 +56,7 @@ export function SavePresetSheet({ visible, langs, onClose }: SavePresetSheetProp
           setError(null);
         }}
         onSubmitEditing={submitPreset}
-        autoFocus
+
         enterKeyHint="done"
       />
       <Button label="Save preset" isLoading={isSaving} onPress={submitPreset} />

@@ -8,6 +8,8 @@ import { useTheme } from '../../theme';
 
 const LINE_HEIGHT = 34;
 const VISIBLE_LINE_COUNT = 4;
+/** Keeps three lines in view at the largest text size. */
+const MAX_FONT_SCALE = VISIBLE_LINE_COUNT / 3;
 
 /** The words so far, scrolled to the latest. Words that may still change are grey. */
 export function Transcript() {
@@ -33,11 +35,16 @@ export function Transcript() {
       style={styles.scrollView}
     >
       {finalText || interimText ? (
-        <LanguageText languageCode={languageCode} renderText={renderTranscript} style={styles.text}>
+        <LanguageText
+          languageCode={languageCode}
+          renderText={renderTranscript}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {finalText + interimText}
         </LanguageText>
       ) : (
-        <AppText color="secondaryText" style={styles.text}>
+        <AppText color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
           Speak now
         </AppText>
       )}

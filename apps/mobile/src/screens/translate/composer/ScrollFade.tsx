@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
 
-const FADE_WIDTH = 44;
+const FADE_WIDTH = 36;
 const FULL_OPACITY_WIDTH = 20;
 
 /** Fades the right edge of its parent into the page while `hiddenWidth` of content lies past it. */
@@ -19,7 +19,7 @@ export function ScrollFade({ hiddenWidth }: { hiddenWidth: DerivedValue<number> 
         <Defs>
           <LinearGradient id="scroll-fade">
             <Stop offset={0} stopColor={colors.page} stopOpacity={0} />
-            <Stop offset={0.85} stopColor={colors.page} />
+            <Stop offset={1} stopColor={colors.page} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#scroll-fade)" />
