@@ -63,6 +63,18 @@ test('Account after the session has expired', async ({ page, api }) => {
   await captureScreen(page, 'account-expired');
 });
 
+test('Account after Premium has lapsed and a sync has failed', async ({ page, api }) => {
+  const email = createEmailAddress();
+  await api.purchasePremium(email, new Date(Date.now() + 5_000));
+  await page.route('**/sync/*', (route) => route.fulfill({ status: 503 }));
+  await signIn(page, api, email);
+  await openTab(page, 'Account');
+  await expect(page.getByText('Premium ended on')).toBeVisible();
+  await expect(page.getByText('Signed in as')).toBeHidden();
+  await expect(getButton(page, 'Retry sync')).toBeVisible();
+  await captureScreen(page, 'account-lapsed-sync-failed');
+});
+
 test('Account while usage loads and after it fails', async ({ page }) => {
   await page.route('**/usage', () => {});
   await page.goto('/');

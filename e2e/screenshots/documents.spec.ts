@@ -146,13 +146,16 @@ test('The upload step', async ({ page, api }) => {
   await getButton(page, 'Done').click();
   await captureScreen(page, 'upload-ready');
 
+  await page.route('**/documents', () => undefined, { times: 1 });
+  const uploadRequest = page.waitForRequest('**/documents');
+  await getButton(page, 'Translate document').click();
+  await uploadRequest;
+  await captureScreen(page, 'upload-progress');
+  await getButton(page, 'Cancel upload').click();
+
   await getButton(page, 'Translate document').click();
   await page.getByText('Not a PDF or Word file').waitFor();
   await captureScreen(page, 'upload-refused');
-
-  await page.route('**/documents', () => undefined);
-  await getButton(page, 'Translate document').click();
-  await captureScreen(page, 'upload-progress');
 });
 
 test('Files that are rejected before the upload', async ({ page, api }) => {

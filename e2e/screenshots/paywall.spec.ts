@@ -65,6 +65,12 @@ test('Paywall without plans', async ({ page }) => {
   await captureScreen(page, 'paywall-prices-failed');
 });
 
+test('Paywall while prices load', async ({ page }) => {
+  await page.goto('/');
+  await openPaywall(page, 'Prices never arrive');
+  await captureScreen(page, 'paywall-prices-loading');
+});
+
 test('house ads', async ({ page }) => {
   await page.goto('/');
   await openTab(page, 'Account');

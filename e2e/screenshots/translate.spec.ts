@@ -104,6 +104,12 @@ test('failures', async ({ page, stub }) => {
   await captureScreen(page, 'translate-failed-request');
 });
 
+test('a target in the language of the text', async ({ page }) => {
+  await selectTargets(page, ['English', 'Spanish']);
+  await translateText(page, 'Gift');
+  await captureScreen(page, 'translate-same-language');
+});
+
 test('notices', async ({ page, context }) => {
   await getButton(page, STATION).click();
   await getSourceInput(page).fill('The parcel will be deliv-\nered to the front\ndesk.');

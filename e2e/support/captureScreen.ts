@@ -8,7 +8,11 @@ import { REPOSITORY_DIRECTORY } from './stack';
 const LONGEST_TRANSITION_MS = 400;
 
 async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode skips the extra page that only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test as baseTest, request } from '@playwright/test';
+import { request, test as baseTest, type Page } from '@playwright/test';
 
 import { Api } from './api';
 import { startStack, type Stack } from './stack';
@@ -9,7 +9,7 @@ import { Stub } from './stub';
 export { expect } from '@playwright/test';
 
 /** Each Playwright worker has its own stack, so a test's engine switches affect no other. */
-export const test = baseTest.extend<{ stub: Stub; api: Api }, { stack: Stack }>({
+export const test = baseTest.extend<{ stub: Stub; api: Api; secondPage: Page }, { stack: Stack }>({
   stack: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide, { project, workerIndex }) => {
@@ -37,6 +37,12 @@ export const test = baseTest.extend<{ stub: Stub; api: Api }, { stack: Stack }>(
     await context.dispose();
   },
 
+  // Another device, with storage of its own.
+  secondPage: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
   baseURL: ({ stack }, provide) => provide(stack.previewUrl),
 
   storageState: ({ stack }, provide) => {

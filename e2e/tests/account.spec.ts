@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { openSignInLink, signIn, submitEmail } from '../support/account';
 import { createEmailAddress } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { getHistoryEntries } from '../support/history';
 import {
   getButton,
   getResultCard,
@@ -23,8 +24,6 @@ const NINE_LANGUAGES = [
   'Polish',
   'Swedish',
 ];
-
-const getHistoryEntry = (page: Page) => page.getByRole('button', { name: /^Where is the station/ });
 
 async function translateToSpanish(page: Page) {
   await selectTargets(page, ['Spanish']);
@@ -78,11 +77,14 @@ test('Acceptance check 12: account deletion', async ({ page, api }) => {
   }
   await signIn(page, api, email);
   await translateToSpanish(page);
+  const headers = await api.createSessionHeaders(email);
   expect(await getStoredChanges()).toHaveLength(1);
 
   await deleteAccount(page);
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
+  const response = await api.request.get('/account', { headers, failOnStatusCode: false });
+  expect(await response.json()).toMatchObject({ code: 'account_deleted' });
   expect(await getStoredChanges()).toEqual([]);
   await openTab(page, 'History');
   await expect(page.getByRole('heading', { name: 'No translations yet' })).toBeVisible();
@@ -91,23 +93,20 @@ test('Acceptance check 12: account deletion', async ({ page, api }) => {
 test('another device signs out and clears itself after the account is deleted', async ({
   page,
   api,
-  browser,
+  secondPage,
 }) => {
   const email = createEmailAddress();
   await signIn(page, api, email);
   await translateToSpanish(page);
-  const otherDevice = await browser.newContext();
-  const otherPage = await otherDevice.newPage();
-  await signIn(otherPage, api, email);
-  await openTab(otherPage, 'History');
-  await expect(getHistoryEntry(otherPage)).toBeVisible();
+  await signIn(secondPage, api, email);
+  await openTab(secondPage, 'History');
+  await expect(getHistoryEntries(secondPage)).toHaveCount(1);
 
   await deleteAccount(page);
 
-  await expect(otherPage.getByRole('heading', { name: 'No translations yet' })).toBeVisible();
-  await openTab(otherPage, 'Account');
-  await expect(getButton(otherPage, 'Sign in')).toBeVisible();
-  await otherDevice.close();
+  await expect(secondPage.getByRole('heading', { name: 'No translations yet' })).toBeVisible();
+  await openTab(secondPage, 'Account');
+  await expect(getButton(secondPage, 'Sign in')).toBeVisible();
 });
 
 test('a guest signs in through the emailed link and is back at the checkout', async ({

@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import { buildJob } from '../../apps/mobile/tests/fakes/fixtures';
 import { signIn } from '../support/account';
 import { createEmailAddress } from '../support/api';
-import { expect, test as baseTest } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { getHistoryEntries, pushRecords, swipeLeft } from '../support/history';
 import {
   getButton,
@@ -14,14 +12,6 @@ import {
   selectTargets,
   translateText,
 } from '../support/translate';
-
-const test = baseTest.extend<{ secondPage: Page }>({
-  secondPage: async ({ browser }, provide) => {
-    const context = await browser.newContext();
-    await provide(await context.newPage());
-    await context.close();
-  },
-});
 
 test('Acceptance check 10: offline history', async ({ page, context }) => {
   await page.goto('/');

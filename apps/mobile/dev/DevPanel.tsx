@@ -24,6 +24,7 @@ const BILLING_MODES: { mode: FakeBillingMode; title: string }[] = [
   { mode: 'fail', title: 'Purchases fail' },
   { mode: 'no_plans', title: 'No plans are on sale' },
   { mode: 'unreachable', title: 'The store is unreachable' },
+  { mode: 'unresponsive', title: 'Prices never arrive' },
 ];
 
 async function signInWithTestLogin(email: string): Promise<void> {

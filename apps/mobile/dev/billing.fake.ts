@@ -1,6 +1,7 @@
 import type { Billing, BillingPeriod, BillingPlan, Purchase } from '../src/services/billing/types';
 
-export type FakeBillingMode = 'succeed' | 'cancel' | 'fail' | 'no_plans' | 'unreachable';
+export type FakeBillingMode =
+  'succeed' | 'cancel' | 'fail' | 'no_plans' | 'unreachable' | 'unresponsive';
 
 export interface FakeBilling extends Billing {
   getMode(): FakeBillingMode;
@@ -43,6 +44,7 @@ export function createFakeBilling(): FakeBilling {
     },
 
     async getPlans() {
+      if (mode === 'unresponsive') await new Promise(() => {});
       assertStoreReachable();
       return mode === 'no_plans' ? [] : PLANS;
     },

@@ -60,6 +60,7 @@
       div:has(+ input[role='switch']) {
         width: 24px !important;
         height: 24px !important;
+        margin-top: 2px !important;
         margin-inline-start: 2px !important;
         background: white !important;
       }
