@@ -20,7 +20,9 @@ class SyncRecord(SQLModel, table=True):
         TABLE_OPTIONS,
     )
 
-    id: str = Field(primary_key=True, max_length=ID_LENGTH)
+    # MySQL stores rows in key order, and random ids would scatter writes over the whole table.
+    row_id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    id: str = Field(unique=True, max_length=ID_LENGTH)
     user_id: str = Field(foreign_key="users.id", ondelete="CASCADE", max_length=ID_LENGTH)
     kind: str = Field(max_length=16)
     revision: int = Field(sa_type=BigInteger)

@@ -59,7 +59,8 @@ def upgrade() -> None:
     )
     create_table(
         "sync_records",
-        sa.Column("id", sa.String(36), primary_key=True),
+        sa.Column("row_id", sa.BigInteger, primary_key=True),
+        sa.Column("id", sa.String(36), nullable=False, unique=True),
         sa.Column("user_id", sa.String(36), nullable=False),
         sa.Column("kind", sa.String(16), nullable=False),
         sa.Column("revision", sa.BigInteger, nullable=False),
