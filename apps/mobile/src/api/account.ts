@@ -1,6 +1,9 @@
 import { apiClient } from './client';
 import type { Account, Schemas } from './types';
 
+// A deletion takes time in proportion to the account's size.
+const DELETION_CONFIG = { timeout: 120_000 };
+
 export const accountApi = {
   async getAccount(): Promise<Account> {
     return (await apiClient.get<Account>('/account')).data;
@@ -15,10 +18,11 @@ export const accountApi = {
   },
 
   async requestDataDeletion(): Promise<Account> {
-    return (await apiClient.post<Account>('/account/data-deletion')).data;
+    return (await apiClient.post<Account>('/account/data-deletion', undefined, DELETION_CONFIG))
+      .data;
   },
 
   async deleteAccount(): Promise<void> {
-    await apiClient.delete('/account');
+    await apiClient.delete('/account', DELETION_CONFIG);
   },
 };

@@ -2,7 +2,7 @@ import { accountApi } from '../api/account';
 import { authApi } from '../api/auth';
 import { hasErrorCode } from '../api/errors';
 import { useCrashReportStore } from './crashReportStore';
-import { useSessionStore } from './sessionStore';
+import { getOwnerId, useSessionStore } from './sessionStore';
 import { useSyncStore } from './syncStore';
 
 let latestRefreshId = 0;
@@ -51,16 +51,19 @@ export async function signOut(): Promise<void> {
 /** Erases a signed-in user's records everywhere, or a guest's on this device. */
 export async function deleteData(): Promise<void> {
   const { user, setUser, eraseLocalData } = useSessionStore.getState();
+  const ownerId = getOwnerId();
   if (user) setUser(await accountApi.requestDataDeletion());
-  await eraseLocalData();
+  // Another account can sign in during a slow deletion.
+  if (getOwnerId() === ownerId) await eraseLocalData();
 }
 
 export async function deleteAccount(): Promise<void> {
+  const ownerId = getOwnerId();
   try {
     await accountApi.deleteAccount();
   } catch (error) {
     // This code means that an earlier attempt succeeded and its response was lost.
     if (!hasErrorCode(error, 'account_deleted')) throw error;
   }
-  await useSessionStore.getState().eraseDevice();
+  if (getOwnerId() === ownerId) await useSessionStore.getState().eraseDevice();
 }
