@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -5,10 +6,10 @@ import type { RootStackParamList } from '../../src/navigation/types';
 import { useLanguagePickerStore } from '../../src/stores/languagePickerStore';
 import { useUploadStore } from '../../src/stores/uploadStore';
 import { buildDocument, LEASE_FILE, renderDocuments } from '../documents/support';
-import { pressTab } from '../support/renderApp';
+import { pressTab, renderApp } from '../support/renderApp';
 import { answerJobs, translateText } from '../support/translate';
 
-const ROUTE_PARAMS: Omit<RootStackParamList, 'Tabs'> = {
+const ROUTE_PARAMS: Omit<RootStackParamList, 'Tabs' | 'SignIn'> = {
   LanguagePicker: undefined,
   FullScreen: { text: 'Hola', languageCode: 'es' },
   DocumentUpload: undefined,
@@ -20,7 +21,6 @@ const ROUTE_PARAMS: Omit<RootStackParamList, 'Tabs'> = {
   Appearance: undefined,
   Privacy: undefined,
   Terms: undefined,
-  SignIn: undefined,
   Paywall: undefined,
   Interstitial: undefined,
 };
@@ -37,12 +37,20 @@ test('every tab renders with content', async () => {
   expect(queryTabBar()).not.toBeNull();
 });
 
-test.each(Object.entries(ROUTE_PARAMS))('the %s screen renders', async (name, params) => {
+test('the sign-in screen renders for a guest', async () => {
+  await renderApp();
+  await act(async () => navigationRef.navigate('SignIn'));
+  expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+test('every other stack screen renders', async () => {
   await renderDocuments([buildDocument()]);
-  await act(async () => {
-    useUploadStore.getState().setFile(LEASE_FILE);
-    useLanguagePickerStore.setState({ request: { selectedCodes: [], onSelect: jest.fn() } });
-    navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } });
-  });
-  expect(queryTabBar()).not.toBeNull();
+  act(() => useUploadStore.getState().setFile(LEASE_FILE));
+  useLanguagePickerStore.setState({ request: { selectedCodes: [], onSelect: jest.fn() } });
+
+  for (const [name, params] of Object.entries(ROUTE_PARAMS)) {
+    await act(async () => navigationRef.dispatch(StackActions.push(name, params)));
+    expect(navigationRef.getCurrentRoute()?.name).toBe(name);
+    await act(async () => navigationRef.goBack());
+  }
 });
