@@ -90,7 +90,7 @@ describe('polling', () => {
     const event = { documentId: 'lease', status: 'processing', progress: 62 } as const;
     act(() => api.emitEvent({ type: 'document_progress', ...event }));
     await advanceTime(3_000);
-    expect(screen.getByText('62%')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /62%/ })).toBeOnTheScreen();
   });
 });
 

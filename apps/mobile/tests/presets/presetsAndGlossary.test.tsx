@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { GlossaryTerm } from '../../src/api/types';
 import { getDatabase } from '../../src/database/connection';
@@ -7,6 +7,7 @@ import { createTermForm, validateTermForm } from '../../src/screens/glossary/ter
 import { useComposerStore } from '../../src/stores/composerStore';
 import { useGlossaryStore } from '../../src/stores/glossaryStore';
 import { usePresetStore } from '../../src/stores/presetStore';
+import { ANIMATION_DURATION_MS } from '../../src/theme';
 import { flushPromises, pressButton, renderApp } from '../support/renderApp';
 
 const EUROPE_TRIP = { name: 'Europe trip', langs: ['es', 'fr'] };
@@ -79,7 +80,8 @@ describe('presets', () => {
     typeText('Name', 'Madrid');
     act(() => navigationRef.goBack());
     await pressButton('Discard');
-    await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Presets'));
+    await act(() => new Promise((resolve) => setTimeout(resolve, ANIMATION_DURATION_MS)));
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Presets');
     expect(getPresets()).toMatchObject([EUROPE_TRIP]);
   });
 

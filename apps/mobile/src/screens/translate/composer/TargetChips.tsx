@@ -89,6 +89,7 @@ function SortableChips({ codes, onPressChip }: { codes: string[]; onPressChip: (
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(width) => contentWidth.set(width)}
+        style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
         <Sortable.Grid
@@ -141,6 +142,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The margin offsets the part of the chips' touch targets that is not drawn.
   row: { flexDirection: 'row', alignItems: 'center', marginVertical: -5 },
   viewport: { flexShrink: 1, marginLeft: -spacing.lg },
+  scrollView: { flexGrow: 0 },
   chips: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   addButton: {
     height: 34,
