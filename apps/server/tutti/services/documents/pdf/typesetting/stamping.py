@@ -23,7 +23,7 @@ from tutti.services.documents.pdf.typesetting.template_input import PAGE_SIZE, T
 from tutti.services.documents.pdf.typesetting.typesetter import Overlay, Typesetter
 
 # Bounds the memory. Each compilation embeds its own font subsets, so fewer pages cost file size.
-PAGES_PER_COMPILATION = 20
+PAGES_PER_COMPILATION = 10
 
 _OVERLAY_TO_PAGE = Matrix(f=-PAGE_SIZE)
 
