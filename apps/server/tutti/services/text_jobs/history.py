@@ -23,10 +23,13 @@ _SELECT_ERASURE_TIME = select(User.deletion_requested_at).where(
 
 def find_own_job_record(session: Session, user_id: str | None, job_id: UUID) -> SyncRecord | None:
     """Return the job's record or None for an unused id, and refuse an id that is in other use."""
-    record = session.exec(_SELECT_RECORD, params={"job_id": str(job_id)}).first()
-    if record and (record.user_id != user_id or record.kind != "job"):
+    # Most ids are unused, and an ORM query costs more CPU time even when it finds nothing.
+    row = session.connection().execute(_SELECT_RECORD, {"job_id": str(job_id)}).first()
+    if row is None:
+        return None
+    if row.user_id != user_id or row.kind != "job":
         raise ServiceError(ErrorCode.NOT_FOUND, f"jobId={job_id} is not a job of the caller")
-    return record
+    return SyncRecord.model_validate(row)
 
 
 def store_job(session: Session, user_id: str, job: TranslationJob) -> TranslationJob:
