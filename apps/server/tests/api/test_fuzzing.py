@@ -7,7 +7,7 @@ from uuid import uuid4
 import httpx2
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, settings
+from hypothesis import HealthCheck, given, settings, strategies
 from schemathesis.checks import not_a_server_error
 
 from dev.processes import SERVER_DIRECTORY
@@ -18,7 +18,7 @@ from tutti.services.accounts.users import get_or_create_user
 
 LANGUAGE_EXAMPLES = (["es"], ["auto"])
 QUICK_RUN = settings(
-    max_examples=15, deadline=None, database=None, suppress_health_check=list(HealthCheck)
+    max_examples=15, deadline=None, derandomize=True, suppress_health_check=list(HealthCheck)
 )
 FREE_TEXT_FIELDS = {
     *("sourceText", "combinedText", "text", "context", "term", "name"),
@@ -51,8 +51,10 @@ schema = schemathesis.openapi.from_dict(
     json.loads(
         (SERVER_DIRECTORY / "openapi.json").read_bytes(), object_hook=restrict_language_codes
     ),
-    config=schemathesis.Config.from_dict({"seed": 1, "phases": {"coverage": {"enabled": False}}}),
 )
+# schema.parametrize() gives all operations one test id, and pytest-xdist then runs only one.
+OPERATIONS = {result.ok().label: result.ok() for result in schema.get_all_operations()}
+JSON_OPERATION_LABELS = [label for label in OPERATIONS if has_json_body(OPERATIONS[label])]
 
 
 @pytest.fixture(scope="module")
@@ -86,15 +88,31 @@ def create_session_headers(stack):
         yield create
 
 
-@schema.parametrize()
+@pytest.mark.parametrize("label", OPERATIONS)
 @QUICK_RUN
-def test_generated_request_causes_no_server_error(case, api_url, create_session_headers):
+@given(data=strategies.data())
+def test_valid_request_causes_no_server_error(api_url, create_session_headers, label, data):
+    case = data.draw(OPERATIONS[label].as_strategy())
+
     case.call_and_validate(api_url, headers=create_session_headers(), checks=[not_a_server_error])
 
 
-@schema.include(lambda context: has_json_body(context.operation)).parametrize()
+@pytest.mark.parametrize("label", JSON_OPERATION_LABELS)
 @QUICK_RUN
-def test_nul_or_lone_surrogate_causes_no_server_error(case, http_client, create_session_headers):
+@given(data=strategies.data())
+def test_invalid_request_causes_no_server_error(api_url, create_session_headers, label, data):
+    case = data.draw(OPERATIONS[label].as_strategy(schemathesis.GenerationMode.NEGATIVE))
+
+    case.call_and_validate(api_url, headers=create_session_headers(), checks=[not_a_server_error])
+
+
+@pytest.mark.parametrize("label", JSON_OPERATION_LABELS)
+@QUICK_RUN
+@given(data=strategies.data())
+def test_nul_or_lone_surrogate_causes_no_server_error(
+    http_client, create_session_headers, label, data
+):
+    case = data.draw(OPERATIONS[label].as_strategy())
     headers = create_session_headers() | {"content-type": "application/json"}
     # Generating a case takes most of the time, so both suffixes share it.
     for suffix in ("\x00", "\ud800"):
