@@ -8,11 +8,14 @@ from tutti.core.settings import Settings
 MAX_SOCKET_MESSAGE_BYTES = 4096
 # Longer than a proxy keeps an idle connection, so that the proxy never reuses a closed one.
 KEEP_ALIVE_SECONDS = 150
+# At the default, collections keep scanning the objects of jobs that are waiting for an engine.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def serve_app(app: FastAPI, settings: Settings) -> None:
     # Start-up objects live for ever, and scanning them makes each full collection a visible pause.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         app,
         host=settings.api_host,

@@ -1,10 +1,13 @@
 import asyncio
+import time
 from collections.abc import Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from typing import TypeVar, TypeVarTuple
 
-from sqlalchemy import exc
+import pymysql
+from sqlalchemy import event, exc
+from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel import Session, create_engine
 
 from tutti.core.settings import DatabaseSettings
@@ -13,6 +16,21 @@ Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
 
 DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+PING_IDLE_SECONDS = 1.0
+
+
+def _ping_idle_connection(
+    connection: pymysql.Connection, entry: ConnectionPoolEntry, _: object
+) -> None:
+    """Replace a connection that MySQL closed. pool_pre_ping would ping for every transaction."""
+    now = time.monotonic()
+    idle_seconds = now - entry.info.get("checkout_time", now)
+    entry.info["checkout_time"] = now
+    if idle_seconds > PING_IDLE_SECONDS:
+        try:
+            connection.ping(reconnect=False)
+        except pymysql.Error as error:
+            raise exc.DisconnectionError from error
 
 
 class Database:
@@ -23,7 +41,6 @@ class Database:
             settings.database_url.get_secret_value(),
             pool_size=settings.database_pool_size,
             max_overflow=0,
-            pool_pre_ping=True,
             # Every transaction commits or rolls back, so the pool's own rollback is redundant.
             pool_reset_on_return=None,
             # Exceptions would otherwise quote users' text.
@@ -32,6 +49,7 @@ class Database:
             isolation_level="READ COMMITTED",
             connect_args={"charset": "utf8mb4", "connect_timeout": 5},
         )
+        event.listen(self.engine, "checkout", _ping_idle_connection)
         self._executor = ThreadPoolExecutor(settings.database_pool_size, "database")
 
     @contextmanager

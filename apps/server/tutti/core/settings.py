@@ -39,7 +39,7 @@ class Settings(DatabaseSettings):
     free_characters_per_ip: str = "200000/day"
     free_documents_per_ip: str = "20/day"
     failed_document_rate_per_user: str = "10/day"
-    max_concurrent_text_jobs: int = 256
+    max_concurrent_text_jobs: int = 160
     max_sockets: int = 5_000
     max_sockets_per_ip: int = 100
     max_uploads_per_ip: int = 32

@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.mysql import insert
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, update
 
 from tutti.core.clock import get_utc_now
 from tutti.core.errors import LimitExceededError
@@ -18,9 +18,15 @@ _ADD_TO_COUNTER = _INSERT_COUNTER.on_duplicate_key_update(
     documents=UsageCounter.documents + _INSERT_COUNTER.inserted.documents,
     pages=UsageCounter.pages + _INSERT_COUNTER.inserted.pages,
 )
-_SELECT_CHARS = select(UsageCounter.chars).where(
-    col(UsageCounter.subject_id) == bindparam("subject_id"),
-    col(UsageCounter.month) == bindparam("month"),
+_NEW_CHARS = col(UsageCounter.chars) + bindparam("character_count")
+_ADD_CHARS_WITHIN_LIMIT = (
+    update(UsageCounter)
+    .where(
+        col(UsageCounter.subject_id) == bindparam("counter_subject_id"),
+        col(UsageCounter.month) == bindparam("counter_month"),
+        bindparam("max_character_count") >= _NEW_CHARS,
+    )
+    .values(chars=_NEW_CHARS)
 )
 
 
@@ -60,16 +66,20 @@ def add_usage(
 def reserve_characters(
     session: Session, subject_id: str, month: str, character_count: int, limits: Limits
 ) -> None:
-    """Add to a counter, or raise LimitExceededError, which must roll the transaction back.
-
-    The addition locks the counter until the transaction ends, so concurrent reservations are
-    checked one after another.
-    """
-    add_usage(session, subject_id, month, chars=character_count)
-    key = {"subject_id": subject_id, "month": month}
-    total_count = session.connection().execute(_SELECT_CHARS, key).scalar_one()
-    if total_count > limits.characters_per_month:
+    """Check the month's limit and add to the counter in one atomic statement."""
+    parameters = {
+        "counter_subject_id": subject_id,
+        "counter_month": month,
+        "character_count": character_count,
+        "max_character_count": limits.characters_per_month,
+    }
+    if session.connection().execute(_ADD_CHARS_WITHIN_LIMIT, parameters).rowcount:
+        return
+    # The month's first job has no counter yet.
+    add_usage(session, subject_id, month)
+    if not session.connection().execute(_ADD_CHARS_WITHIN_LIMIT, parameters).rowcount:
         raise LimitExceededError(
             LimitName.CHARACTERS_PER_MONTH,
-            f"chars={total_count} would exceed characters_per_month={limits.characters_per_month}",
+            f"character_count={character_count} exceeds the rest of "
+            f"characters_per_month={limits.characters_per_month}",
         )

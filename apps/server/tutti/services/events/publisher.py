@@ -9,7 +9,7 @@ from tutti.core.settings import Settings
 from tutti.schemas.events import ServerEvent
 from tutti.services.events.channel import REAUTHENTICATE_PAYLOAD, encode_batch, get_channel_name
 
-MIN_BATCH_INTERVAL_SECONDS = 0.01
+MIN_BATCH_INTERVAL_SECONDS = 0.02
 
 logger = logging.getLogger(__name__)
 
