@@ -1,5 +1,6 @@
 import { subscribeToEvent } from '../api/events';
 import type { Schemas } from '../api/types';
+import { batchCalls } from '../utils/batchCalls';
 import { combineCleanups } from '../utils/cleanups';
 import { findResult, mergeResults, upsertResult } from '../utils/jobResults';
 import { useComposerStore } from './composerStore';
@@ -33,8 +34,8 @@ function clearUserInput(): void {
 
 export async function startTranslation(): Promise<() => void> {
   const stopTranslation = combineCleanups(
-    subscribeToEvent('draft', applyDraft),
-    subscribeToEvent('result', applyResult),
+    subscribeToEvent('draft', batchCalls(applyDraft)),
+    subscribeToEvent('result', batchCalls(applyResult)),
     useHistoryStore.subscribe(() => void reloadOpenJob()),
     useTranslationStore.subscribe((state, previous) => {
       if (previous.isSending && !state.isSending) void reloadOpenJob();

@@ -29,6 +29,7 @@ async function sendText(sourceText: string) {
 async function starFirstResult(api: FakeApi) {
   const jobId = getOpenJob().id;
   api.emitEvent({ type: 'result', jobId, detectedLang: 'en', result: buildResult() });
+  await advanceTime();
   await useTranslationStore.getState().toggleFavourite();
 }
 

@@ -78,7 +78,7 @@ describe('cards', () => {
         text: 'Hola',
       }),
     );
-    expect(getCard('es').getByText('Hola')).toBeOnTheScreen();
+    expect(await getCard('es').findByText('Hola')).toBeOnTheScreen();
     expect(getCard('es').queryAllByRole('button')).toHaveLength(0);
   });
 
@@ -88,7 +88,7 @@ describe('cards', () => {
     await translateText('Hello', ['es', 'fr']);
     const result = buildResult({ targetLang: 'fr', combinedText: 'Salut' });
     act(() => api.emitEvent({ type: 'result', jobId: jobs[0]!.jobId, detectedLang: 'en', result }));
-    expect(getCardText('fr')).toBe('Salut');
+    expect(await getCard('fr').findByTestId('result-text')).toHaveTextContent('Salut');
     expect(screen.getByLabelText('Translating into Spanish')).toBeOnTheScreen();
   });
 
@@ -124,6 +124,7 @@ describe('cards', () => {
     await translateText('Hello', ['es', 'fr']);
     const { jobId, sendResponse } = jobs[0]!;
     act(() => api.emitEvent({ type: 'result', jobId, detectedLang: 'en', result: buildResult() }));
+    await screen.findByLabelText('Add to favourites');
     await pressButton('Add to favourites');
     await sendResponse();
     expect(await useHistoryStore.getState().getJob(jobId)).toMatchObject({ favourite: true });

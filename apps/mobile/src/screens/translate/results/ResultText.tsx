@@ -5,6 +5,8 @@ import { TextButton } from '../../../components/TextButton';
 import { getTextVariant } from '../textSize';
 
 const COLLAPSED_LINE_COUNT = 8;
+/** More than the collapsed lines hold. Text past them would be laid out although it is hidden. */
+const MAX_COLLAPSED_LENGTH = 1000;
 const MAX_UNCOLLAPSED_LENGTH = 600;
 const MAX_UNCOLLAPSED_LINE_COUNT = 14;
 
@@ -31,7 +33,7 @@ export function ResultText({ text, languageCode, isDraft = false }: ResultTextPr
         selectable={!isDraft && !isCollapsed}
         numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
       >
-        {text}
+        {isCollapsed ? [...text].slice(0, MAX_COLLAPSED_LENGTH).join('') : text}
       </LanguageText>
       {isLong && (
         <TextButton
