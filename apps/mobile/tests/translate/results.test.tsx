@@ -92,6 +92,15 @@ describe('cards', () => {
     expect(screen.getByLabelText('Translating into Spanish')).toBeOnTheScreen();
   });
 
+  test('Show all reveals the whole of a long result', async () => {
+    const combinedText = `${'El tren sale a mediodía. '.repeat(200)}Fin.`;
+    const { api } = await renderApp();
+    answerJobs(api, { results: [buildResult({ combinedText })] });
+    await translateText('Hello');
+    await pressButton('Show all');
+    expect(getCardText('es')).toBe(combinedText);
+  });
+
   test('the outcome is announced', async () => {
     const { api } = await renderApp();
     answerJobs(api, { results: [buildResult(), buildFailure('fr')] });
